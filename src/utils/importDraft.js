@@ -1,0 +1,54 @@
+import { textsOf } from "./entries";
+import { readFile } from "./files";
+import { MAX_TEXT_FILE_MB } from "./limits";
+import { readNameFile } from "./nameFile";
+import { sameNames } from "./names";
+
+const failedReading = (error) => ({
+  names: [],
+  notices: [],
+  problem: error.message,
+});
+
+function readingOf(bytes, tidy) {
+  try {
+    return readNameFile(bytes, { tidy });
+  } catch (error) {
+    return failedReading(error);
+  }
+}
+
+/** A file read both ways, each as `{ names, notices, problem }`. Never rejects. */
+export async function readBothWays(file) {
+  try {
+    const bytes = await readFile(file, MAX_TEXT_FILE_MB);
+    const tidied = readingOf(bytes, true);
+    const asWritten = readingOf(bytes, false);
+    return {
+      tidied,
+      asWritten,
+      canTidy: !sameNames(tidied.names, asWritten.names),
+    };
+  } catch (error) {
+    const failed = failedReading(error);
+    return { tidied: failed, asWritten: failed, canTidy: false };
+  }
+}
+
+/**
+ * The preview's rows. `choices` holds what the user ticked or unticked, by row
+ * id, which outranks skipping the names that `targetEntries` already has.
+ */
+export function previewRows(
+  names,
+  { targetEntries = [], skipsKnown, choices },
+) {
+  const known = new Set(
+    textsOf(targetEntries).map((text) => text.toLowerCase()),
+  );
+  return names.map((name, index) => {
+    const isAlreadyThere = known.has(name.toLowerCase());
+    const isIncluded = choices[index] ?? !(skipsKnown && isAlreadyThere);
+    return { id: String(index), name, isAlreadyThere, isIncluded };
+  });
+}
