@@ -1,0 +1,4 @@
+export function createFakeScreenReader() {
+  const announced = [];
+  return { announced, announce: (text) => announced.push(text) };
+}
