@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { Pressable, Text, View } from "react-native";
+import styles from "../styles/components/Stepper.styles";
+import { HEADING_MAX_SCALE } from "../styles/tokens";
+import { countOf, formatNumber } from "../utils/wording";
+import Button from "./Button";
+import CountDialog from "./CountDialog";
+
+/** A number of `unit`s from 1 to `max`. A tap on the number lets it be typed. */
+export default function Stepper({
+  label,
+  unit,
+  value,
+  max,
+  offersAll = false,
+  onChange,
+}) {
+  const [isTyping, setIsTyping] = useState(false);
+  const isAtMax = value >= max;
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <Button
+          kind="symbol"
+          label="−"
+          spokenLabel="Fewer"
+          disabled={value <= 1}
+          onPress={() => onChange(value - 1)}
+        />
+        <Pressable
+          role="button"
+          aria-label={`${label}: ${value}`}
+          accessibilityHint="Lets you type a number"
+          disabled={max < 1}
+          onPress={() => setIsTyping(true)}
+          style={({ pressed }) => [
+            styles.value,
+            pressed && styles.pressed,
+            max < 1 && styles.disabled,
+          ]}
+        >
+          <Text
+            style={styles.valueText}
+            maxFontSizeMultiplier={HEADING_MAX_SCALE}
+          >
+            {countOf(value, unit)}
+          </Text>
+        </Pressable>
+        <Button
+          kind="symbol"
+          label="+"
+          spokenLabel="More"
+          disabled={isAtMax}
+          onPress={() => onChange(value + 1)}
+        />
+        {offersAll && (
+          <Button
+            label="All"
+            maxScale={HEADING_MAX_SCALE}
+            disabled={isAtMax}
+            onPress={() => onChange(max)}
+          />
+        )}
+      </View>
+      {isTyping && (
+        <CountDialog
+          title={label}
+          label={label}
+          placeholder={`1 to ${formatNumber(max)}`}
+          max={max}
+          submitLabel="Set"
+          onSubmit={onChange}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </View>
+  );
+}

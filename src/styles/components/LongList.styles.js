@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+import { SPACE } from "../tokens";
+
+export default StyleSheet.create({
+  content: { paddingVertical: SPACE.small },
+});

@@ -1,0 +1,10 @@
+import { StyleSheet } from "react-native";
+import { SPACE } from "../tokens";
+
+export default StyleSheet.create({
+  board: { flex: 1 },
+  unmeasured: { opacity: 0 },
+  centred: { flexGrow: 1, justifyContent: "center" },
+  centredName: { fontWeight: "800", textAlign: "center" },
+  listedName: { fontWeight: "700", padding: SPACE.tiny },
+});

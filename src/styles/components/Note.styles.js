@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+import { TYPE } from "../tokens";
+
+export default StyleSheet.create({
+  note: TYPE.caption,
+});

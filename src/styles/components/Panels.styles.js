@@ -1,0 +1,11 @@
+import { StyleSheet } from "react-native";
+import { SPACE } from "../tokens";
+
+export default StyleSheet.create({
+  panels: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACE.snug,
+    paddingVertical: SPACE.snug,
+  },
+});
