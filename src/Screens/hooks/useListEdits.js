@@ -1,0 +1,88 @@
+import { useCallback, useState } from "react";
+import { useDispatch } from "react-redux";
+import {
+  addTypedNames,
+  deleteEntries,
+  deleteEntry,
+  duplicateEntry,
+  editEntry,
+  placeEntries,
+} from "../../store/entryThunks";
+import { toastShown } from "../../store/transientSlice";
+import { cutNotice } from "../../utils/names";
+import { countOf } from "../../utils/wording";
+
+/**
+ * The editor's changes to a list, each of which throws its refusal. Deletes,
+ * pastes and copies stack up as `{ text, undoAction }` while the editor is
+ * open. They are undone newest first, so each finds the list as it left it.
+ */
+export function useListEdits(listId) {
+  const dispatch = useDispatch();
+  const [changes, setChanges] = useState([]);
+  const [newestId, setNewestId] = useState(null);
+
+  const remember = useCallback(
+    (change) => setChanges((earlier) => [...earlier, change]),
+    [],
+  );
+
+  function tellOfCuts(cutCount) {
+    if (cutCount > 0) dispatch(toastShown(cutNotice(cutCount)));
+  }
+
+  function add(typed) {
+    const { added, cutCount } = dispatch(addTypedNames(listId, typed));
+    setNewestId(added.at(-1).id);
+    tellOfCuts(cutCount);
+    if (added.length > 1) {
+      remember({
+        text: `Added ${countOf(added.length, "name")}`,
+        undoAction: deleteEntries(listId, added),
+      });
+    }
+  }
+
+  function edit(entry, typed) {
+    tellOfCuts(dispatch(editEntry(listId, entry.id, typed)).cutCount);
+  }
+
+  // These two reach every row, so they keep their identity between renders.
+  const duplicate = useCallback(
+    (entry, count) => {
+      const copies = dispatch(duplicateEntry(listId, entry, count));
+      remember({
+        text: `Added ${countOf(count, "copy", "copies")} of ${entry.text}`,
+        undoAction: deleteEntries(listId, copies),
+        copiedId: entry.id,
+      });
+    },
+    [dispatch, listId, remember],
+  );
+
+  const remove = useCallback(
+    (entry) => {
+      const afterId = dispatch(deleteEntry(listId, entry));
+      remember({
+        text: `Deleted ${entry.text}`,
+        undoAction: placeEntries(listId, afterId, [entry]),
+      });
+    },
+    [dispatch, listId, remember],
+  );
+
+  function undo() {
+    dispatch(changes.at(-1).undoAction);
+    setChanges(changes.slice(0, -1));
+  }
+
+  return {
+    add,
+    edit,
+    duplicate,
+    remove,
+    undo,
+    lastChange: changes.at(-1),
+    newestId,
+  };
+}

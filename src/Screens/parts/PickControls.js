@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import { useDispatch, useSelector } from "react-redux";
+import Banner from "../../components/Banner";
+import Button from "../../components/Button";
+import ButtonRow from "../../components/ButtonRow";
+import Stepper from "../../components/Stepper";
+import SwitchRow from "../../components/SwitchRow";
+import { countChosen, listReset, modeChosen } from "../../store/listsSlice";
+import { selectPickCount, selectWithReplacement } from "../../store/selectors";
+import AwayBanner from "./AwayBanner";
+
+function whyPoolIsEmpty({ total, left, away }) {
+  if (away === total) return "Everyone is away";
+  if (left > 0) return "Only people who are away are left";
+  return "Everyone has been picked — reset?";
+}
+
+export default function PickControls({ listId, turns, poolSize }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const count = useSelector((state) => selectPickCount(state, listId));
+  const replaces = useSelector((state) => selectWithReplacement(state, listId));
+
+  return (
+    <>
+      {poolSize === 0 && <Banner text={whyPoolIsEmpty(turns)} />}
+      <AwayBanner listId={listId} awayCount={turns.away} />
+      <ButtonRow>
+        <Button
+          label="Who's left"
+          grow
+          onPress={() => navigation.navigate("Turns", { listId })}
+        />
+        <Button
+          label="Groups"
+          grow
+          onPress={() => navigation.navigate("Groups", { listId })}
+        />
+        <Button
+          kind={poolSize === 0 ? "primary" : "secondary"}
+          label="Reset"
+          grow
+          disabled={turns.left === turns.total}
+          onPress={() => dispatch(listReset({ listId }))}
+        />
+      </ButtonRow>
+      <Stepper
+        label="Names to pick"
+        unit="name"
+        value={count}
+        max={poolSize}
+        offersAll
+        onChange={(pickCount) => dispatch(countChosen({ listId, pickCount }))}
+      />
+      <SwitchRow
+        label="With replacement"
+        hint={
+          replaces
+            ? "On: anyone can come up again"
+            : "Off: everyone gets one turn"
+        }
+        value={replaces}
+        onChange={(withReplacement) =>
+          dispatch(modeChosen({ listId, withReplacement }))
+        }
+      />
+    </>
+  );
+}
