@@ -35,7 +35,7 @@ export default function ListsScreen({ navigation }) {
   const create = () => setDialog({ kind: "create" });
 
   const importFile = (listId) =>
-    task.run("choose", async () => {
+    task.run(async () => {
       const file = await fileChooser.choose("text");
       if (file) startImport({ files: [file], listId });
     });
@@ -64,11 +64,11 @@ export default function ListsScreen({ navigation }) {
   );
 
   function renderBanner() {
-    if (task.failure) {
+    if (task.error) {
       return (
         <Banner
           isError
-          text={`Couldn't open the file. ${task.failure.message}`}
+          text={`Couldn't open the file. ${task.error.message}`}
         />
       );
     }

@@ -62,7 +62,7 @@ export default function PickerScreen({ navigation, route }) {
       ) : (
         <EmptyState
           title="No names yet"
-          message="Add some names, and then pick from them here."
+          message="Add some, and then pick from them here."
         >
           <Button kind="primary" label="Add names" grow onPress={edit} />
         </EmptyState>

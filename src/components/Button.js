@@ -49,10 +49,13 @@ export default function Button({
         KINDS[kind].box,
         grow && styles.grow,
         pressed && styles.pressed,
-        disabled && !busy && styles.disabled,
+        disabled && styles.disabled,
       ]}
     >
-      <Text style={KINDS[kind].text} maxFontSizeMultiplier={maxScale}>
+      <Text
+        style={[KINDS[kind].text, disabled && styles.disabledText]}
+        maxFontSizeMultiplier={maxScale}
+      >
         {label}
       </Text>
     </Pressable>

@@ -1,16 +1,15 @@
-import { Text, View } from "react-native";
+import { FlatList, Text, View } from "react-native";
 import styles from "../styles/components/DrawDialog.styles";
 import { drawText } from "../utils/drawText";
 import Button from "./Button";
 import DialogFrame from "./DialogFrame";
-import LongList from "./LongList";
 
 /** Every name of a draw that is too long for its card. */
 export default function DrawDialog({ draw, numbered, onClose }) {
   return (
     <DialogFrame title={draw.listName} onClose={onClose}>
       <View style={styles.lines}>
-        <LongList
+        <FlatList
           data={drawText(draw, numbered).split("\n")}
           keyExtractor={(line, index) => String(index)}
           renderItem={({ item }) => <Text style={styles.line}>{item}</Text>}

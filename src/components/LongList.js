@@ -5,7 +5,10 @@ import styles from "../styles/components/LongList.styles";
 const NO_ANCHORING = { disabled: true };
 const idOf = (item) => item.id;
 
-/** A list that recycles its rows, so they must keep no state of their own. */
+/**
+ * A list that recycles its rows, so they must keep no state of their own. It
+ * measures itself as drawn: in a view that flips or zooms in, use FlatList.
+ */
 export default function LongList(props) {
   return (
     <FlashList

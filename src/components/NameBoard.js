@@ -1,9 +1,14 @@
 import { useMemo, useState } from "react";
-import { ScrollView, Text, useWindowDimensions, View } from "react-native";
+import {
+  FlatList,
+  ScrollView,
+  Text,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import styles from "../styles/components/NameBoard.styles";
 import { nameLine } from "../utils/drawText";
 import { fitColumns, fitFontSize, LINE_HEIGHT } from "../utils/textFit";
-import LongList from "./LongList";
 
 const MOST_CENTRED = 12;
 
@@ -37,8 +42,11 @@ export default function NameBoard({
       key={key}
       allowFontScaling={false}
       style={[
-        isFew ? styles.centredName : styles.listedName,
+        styles.name,
+        columns === 1 && styles.centredName,
+        !isFew && styles.listedName,
         { color, fontSize, lineHeight: fontSize * LINE_HEIGHT },
+        { width: `${100 / columns}%` },
       ]}
     >
       {line}
@@ -60,7 +68,7 @@ export default function NameBoard({
           {lines.map(renderLine)}
         </ScrollView>
       ) : (
-        <LongList
+        <FlatList
           key={`${drawId}/${columns}`}
           data={lines}
           numColumns={columns}

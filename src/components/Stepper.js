@@ -7,14 +7,7 @@ import Button from "./Button";
 import CountDialog from "./CountDialog";
 
 /** A number of `unit`s from 1 to `max`. A tap on the number lets it be typed. */
-export default function Stepper({
-  label,
-  unit,
-  value,
-  max,
-  offersAll = false,
-  onChange,
-}) {
+export default function Stepper({ label, unit, value, max, onChange, onAll }) {
   const [isTyping, setIsTyping] = useState(false);
   const isAtMax = value >= max;
 
@@ -54,12 +47,12 @@ export default function Stepper({
           disabled={isAtMax}
           onPress={() => onChange(value + 1)}
         />
-        {offersAll && (
+        {onAll && (
           <Button
             label="All"
             maxScale={HEADING_MAX_SCALE}
             disabled={isAtMax}
-            onPress={() => onChange(max)}
+            onPress={onAll}
           />
         )}
       </View>

@@ -1,7 +1,10 @@
 export const LINE_HEIGHT = 1.25;
 
 const FIRST_FULL_WIDTH = "\u2600";
-const BROAD_LETTER = /[A-Zmw\u0400-\u04ff]/;
+const NARROW = /[ .,'ijl]/;
+const BROAD = /[A-Zmw\u0400-\u04ff]/;
+// A line can break after a space or a hyphen.
+const WORD = /[^ -]+[ -]*|[ -]+/g;
 const SIZE_STEP = 2;
 
 // A generous guess, in ems of a heavy system font. Text that still overflows
@@ -10,7 +13,8 @@ function widthOf(text) {
   let width = 0;
   for (const character of text) {
     if (character >= FIRST_FULL_WIDTH) width += 1.15;
-    else width += BROAD_LETTER.test(character) ? 0.82 : 0.6;
+    else if (NARROW.test(character)) width += 0.34;
+    else width += BROAD.test(character) ? 0.84 : 0.61;
   }
   return width;
 }
@@ -23,14 +27,14 @@ function countWrappedLines(wordWidths, lineWidth) {
       lines++;
       used = 0;
     }
-    used += width + widthOf(" ") / 2;
+    used += width;
   }
   return lines;
 }
 
 /** The largest size, `min` to `max`, at which the lines fit with no word broken. */
 export function fitFontSize(lines, { width, height, min, max }) {
-  const words = lines.map((line) => line.split(" ").map(widthOf));
+  const words = lines.map((line) => line.match(WORD).map(widthOf));
   const widestWord = Math.max(...words.flat());
   const largest = Math.min(max, Math.floor(width / widestWord));
 
@@ -47,6 +51,6 @@ export function fitFontSize(lines, { width, height, min, max }) {
 /** How many columns of these lines fit side by side. */
 export function fitColumns(lines, { width, fontSize }) {
   const longest = lines.reduce((a, b) => (b.length > a.length ? b : a));
-  const columnWidth = (widthOf(longest) + 1) * fontSize;
+  const columnWidth = (widthOf(longest) + 0.25) * fontSize;
   return Math.max(1, Math.min(4, Math.floor(width / columnWidth)));
 }

@@ -31,11 +31,11 @@ export default function ImportOptions({ draft, canTidy }) {
         value={target ? "existing" : "new"}
         options={[
           { value: "new", label: "New list" },
-          lists.length > 0 && {
+          {
             value: "existing",
             label: target ? `Add to list ${target.name}` : "Add to list…",
           },
-        ].filter(Boolean)}
+        ]}
         onChange={chooseDestination}
       />
       {canTidy && (
@@ -61,7 +61,11 @@ export default function ImportOptions({ draft, canTidy }) {
       {isChoosing && (
         <ListChooserDialog
           title="Add to which list?"
-          message="The names go at the end of it."
+          message={
+            lists.length > 0
+              ? "The names go at the end of it."
+              : "You have no lists yet."
+          }
           lists={lists}
           onChoose={chooseTarget}
           onClose={() => setIsChoosing(false)}

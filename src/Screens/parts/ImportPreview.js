@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import Banner from "../../components/Banner";
@@ -17,6 +18,7 @@ import Page from "./Page";
 /** The Import screen for the file that `queue` has come to. */
 export default function ImportPreview({ queue }) {
   const { files, file, readings, outcomes } = queue;
+  const navigation = useNavigation();
   const { isLandscape } = useLayout();
   const draft = useImportDraft(file, readings);
   const { request, reading, target } = draft;
@@ -86,7 +88,16 @@ export default function ImportPreview({ queue }) {
       footer={buttons}
     >
       {isUnusable ? (
-        <EmptyState title="Can't import this file" message={reading.problem} />
+        <EmptyState title="Can't import this file" message={reading.problem}>
+          {!isOneOfMany && (
+            <Button
+              kind="primary"
+              label="Go back"
+              grow
+              onPress={navigation.goBack}
+            />
+          )}
+        </EmptyState>
       ) : (
         <View style={[styles.body, isLandscape && styles.beside]}>
           <ScrollView

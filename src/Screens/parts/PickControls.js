@@ -7,6 +7,7 @@ import Stepper from "../../components/Stepper";
 import SwitchRow from "../../components/SwitchRow";
 import { countChosen, listReset, modeChosen } from "../../store/listsSlice";
 import { selectPickCount, selectWithReplacement } from "../../store/selectors";
+import { MAX_NAMES_PER_LIST } from "../../utils/limits";
 import AwayBanner from "./AwayBanner";
 
 function whyPoolIsEmpty({ total, left, away }) {
@@ -20,6 +21,9 @@ export default function PickControls({ listId, turns, poolSize }) {
   const navigation = useNavigation();
   const count = useSelector((state) => selectPickCount(state, listId));
   const replaces = useSelector((state) => selectWithReplacement(state, listId));
+
+  const chooseCount = (pickCount) =>
+    dispatch(countChosen({ listId, pickCount }));
 
   return (
     <>
@@ -49,8 +53,9 @@ export default function PickControls({ listId, turns, poolSize }) {
         unit="name"
         value={count}
         max={poolSize}
-        offersAll
-        onChange={(pickCount) => dispatch(countChosen({ listId, pickCount }))}
+        onChange={chooseCount}
+        // Stays "all" when the pool grows again.
+        onAll={() => chooseCount(MAX_NAMES_PER_LIST)}
       />
       <SwitchRow
         label="With replacement"

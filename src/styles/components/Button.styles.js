@@ -14,7 +14,13 @@ export default StyleSheet.create({
   },
   grow: { flexGrow: 1 },
   pressed: SURFACE.pressed,
-  disabled: SURFACE.disabled,
+  disabled: {
+    ...SURFACE.disabled,
+    backgroundColor: COLOR.panel,
+    borderColor: COLOR.outline,
+    borderWidth: 2,
+  },
+  disabledText: { color: COLOR.text },
 
   hero: { minHeight: 64, borderRadius: RADIUS.card },
   primary: { backgroundColor: COLOR.amber },

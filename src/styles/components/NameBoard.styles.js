@@ -5,6 +5,7 @@ export default StyleSheet.create({
   board: { flex: 1 },
   unmeasured: { opacity: 0 },
   centred: { flexGrow: 1, justifyContent: "center" },
-  centredName: { fontWeight: "800", textAlign: "center" },
+  name: { fontWeight: "800" },
+  centredName: { textAlign: "center" },
   listedName: { fontWeight: "700", padding: SPACE.tiny },
 });
