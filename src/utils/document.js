@@ -1,5 +1,5 @@
 import { weakMapMemoize } from "reselect";
-import { getDotPath, safeParse } from "valibot";
+import { validate } from "superstruct";
 
 const APP = "hatful";
 const VERSION = 1;
@@ -42,10 +42,10 @@ export function parseDocument(text, schema) {
   if (document.version !== VERSION)
     throw new Error("The data is damaged at version.");
 
-  const { success, output, issues } = safeParse(schema, document, {
-    abortEarly: true,
+  const [error, data] = validate(document, schema, {
+    coerce: true,
+    mask: true,
   });
-  if (!success)
-    throw new Error(`The data is damaged at ${getDotPath(issues[0])}.`);
-  return output;
+  if (error) throw new Error(`The data is damaged at ${error.path.join(".")}.`);
+  return data;
 }

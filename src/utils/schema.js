@@ -1,4 +1,4 @@
-import * as v from "valibot";
+import * as s from "superstruct";
 import { MAX_DRAWS, MAX_NAMES_PER_LIST } from "./limits";
 
 export const SETTING_RANGES = {
@@ -7,123 +7,124 @@ export const SETTING_RANGES = {
   presentationTextSize: { min: 24, max: 96, step: 1 },
 };
 
-const Id = v.pipe(v.string(), v.uuid());
-const Time = v.pipe(
-  v.string(),
-  v.isoTimestamp(),
-  v.check((time) => !Number.isNaN(Date.parse(time))),
+const Id = s.pattern(s.string(), /^[\da-f-]{36}$/i);
+const Time = s.refine(
+  s.string(),
+  "time",
+  (time) => !Number.isNaN(Date.parse(time)),
 );
-const wholeNumberFrom = (min) =>
-  v.pipe(v.number(), v.safeInteger(), v.minValue(min));
-const numberWithin = ({ min, max }) =>
-  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+const wholeNumberFrom = (min) => s.size(s.integer(), min, 2 ** 32);
+const numberWithin = ({ min, max }) => s.size(s.number(), min, max);
 const hasDistinctIds = (items) =>
   new Set(items.map(({ id }) => id)).size === items.length;
+const records = (record) =>
+  s.refine(s.array(record), "distinct ids", hasDistinctIds);
 
 // Names run to tens of thousands and are checked at every launch, where a
-// plain function for each is several times faster than a schema for each.
-const arrayWhereEach = (isValid) =>
-  v.custom((items) => Array.isArray(items) && items.every(isValid));
-const isString = (value) => typeof value === "string";
-const isEntry = (entry) =>
-  typeof entry?.id === "string" &&
-  typeof entry.text === "string" &&
-  typeof entry.picked === "boolean" &&
-  typeof entry.away === "boolean";
-
-const LastStep = v.variant("kind", [
-  v.object({
-    kind: v.literal("pick"),
-    drawId: Id,
-    entryIds: arrayWhereEach(isString),
-  }),
-  v.object({ kind: v.literal("reset"), entryIds: arrayWhereEach(isString) }),
-]);
-
-const List = v.pipe(
-  v.object({
-    id: Id,
-    name: v.string(),
-    createdAt: Time,
-    updatedAt: Time,
-    entries: v.pipe(
-      arrayWhereEach(isEntry),
-      v.maxLength(MAX_NAMES_PER_LIST),
-      v.check(hasDistinctIds),
-    ),
-    nextEntryId: wholeNumberFrom(1),
-    withReplacement: v.nullable(v.boolean()),
-    pickCount: wholeNumberFrom(1),
-    picksMade: wholeNumberFrom(0),
-    lastStep: v.nullable(LastStep),
-  }),
-  v.check((list) =>
-    list.entries.every(({ id }) => Number(id) < list.nextEntryId),
-  ),
+// plain function for each is far faster than a schema for each.
+const listSizedArrayOf = (isValid) =>
+  s.define(
+    "list-sized array",
+    (items) =>
+      Array.isArray(items) &&
+      items.length <= MAX_NAMES_PER_LIST &&
+      items.every(isValid),
+  );
+const Texts = listSizedArrayOf(
+  (text) => typeof text === "string" && text !== "",
+);
+const Entries = listSizedArrayOf(
+  (entry) =>
+    typeof entry?.id === "string" &&
+    typeof entry.text === "string" &&
+    typeof entry.picked === "boolean" &&
+    typeof entry.away === "boolean",
 );
 
-const Draw = v.pipe(
-  v.object({
+const List = s.refine(
+  s.object({
+    id: Id,
+    name: s.string(),
+    createdAt: Time,
+    updatedAt: Time,
+    entries: Entries,
+    nextEntryId: wholeNumberFrom(1),
+    withReplacement: s.nullable(s.boolean()),
+    pickCount: wholeNumberFrom(1),
+    picksMade: wholeNumberFrom(0),
+    lastStep: s.nullable(
+      s.object({
+        kind: s.enums(["pick", "reset"]),
+        drawId: s.optional(Id),
+        entryIds: Texts,
+      }),
+    ),
+  }),
+  "entry ids",
+  ({ entries, nextEntryId }) =>
+    hasDistinctIds(entries) &&
+    entries.every(({ id }) => Number(id) >= 1 && Number(id) < nextEntryId),
+);
+
+const Draw = s.refine(
+  s.object({
     id: Id,
     listId: Id,
-    listName: v.string(),
-    names: v.pipe(
-      arrayWhereEach(isString),
-      v.minLength(1),
-      v.maxLength(MAX_NAMES_PER_LIST),
+    listName: s.string(),
+    names: s.nonempty(Texts),
+    groupSizes: s.nullable(
+      listSizedArrayOf((size) => Number.isInteger(size) && size > 0),
     ),
-    groupSizes: v.nullable(v.array(wholeNumberFrom(1))),
-    withReplacement: v.boolean(),
-    undone: v.boolean(),
+    withReplacement: s.boolean(),
+    undone: s.boolean(),
     createdAt: Time,
   }),
-  v.check(
-    ({ names, groupSizes }) =>
-      !groupSizes ||
-      groupSizes.reduce((sum, size) => sum + size, 0) === names.length,
-  ),
+  "group sizes",
+  ({ names, groupSizes }) =>
+    !groupSizes ||
+    groupSizes.reduce((sum, size) => sum + size, 0) === names.length,
 );
 
 // Partial, because saved settings are laid over the defaults.
-const Settings = v.partial(
-  v.object({
-    speechOn: v.boolean(),
+const Settings = s.partial(
+  s.object({
+    speechOn: s.boolean(),
     speechRate: numberWithin(SETTING_RANGES.speechRate),
-    shakeOn: v.boolean(),
-    shakeSensitivity: v.picklist(["low", "medium", "high"]),
-    presentationOn: v.boolean(),
+    shakeOn: s.boolean(),
+    shakeSensitivity: s.enums(["low", "medium", "high"]),
+    presentationOn: s.boolean(),
     presentationSeconds: numberWithin(SETTING_RANGES.presentationSeconds),
-    presentationBg: v.pipe(v.string(), v.regex(/^#[\da-f]{6}$/i)),
+    presentationBg: s.pattern(s.string(), /^#[\da-f]{6}$/i),
     presentationTextSize: numberWithin(SETTING_RANGES.presentationTextSize),
-    presentationStyle: v.picklist(["flip", "slide", "fade"]),
-    orderedDisplay: v.boolean(),
-    defaultWithReplacement: v.boolean(),
+    presentationStyle: s.enums(["flip", "slide", "fade"]),
+    orderedDisplay: s.boolean(),
+    defaultWithReplacement: s.boolean(),
   }),
 );
 
-const Backup = v.object({
-  folderUri: v.nullable(v.string()),
-  autoBackup: v.boolean(),
-  lastBackupAt: v.nullable(Time),
-  lastError: v.nullable(v.string()),
-  accessLost: v.boolean(),
-  files: v.record(
-    v.string(),
-    v.object({
-      uri: v.string(),
-      name: v.string(),
-      stem: v.string(),
-      checksum: v.nullable(v.number()),
+const Backup = s.object({
+  folderUri: s.nullable(s.string()),
+  autoBackup: s.boolean(),
+  lastBackupAt: s.nullable(Time),
+  lastError: s.nullable(s.string()),
+  accessLost: s.boolean(),
+  files: s.record(
+    s.string(),
+    s.object({
+      uri: s.string(),
+      name: s.string(),
+      stem: s.string(),
+      checksum: s.nullable(s.number()),
     }),
   ),
 });
 
 /** app-data.json in a zip. */
-export const AppData = v.object({
-  lists: v.pipe(v.array(List), v.check(hasDistinctIds)),
-  draws: v.pipe(v.array(Draw), v.maxLength(MAX_DRAWS), v.check(hasDistinctIds)),
+export const AppData = s.object({
+  lists: records(List),
+  draws: s.size(records(Draw), 0, MAX_DRAWS),
   settings: Settings,
 });
 
 /** The document in app storage. */
-export const SavedDocument = v.object({ ...AppData.entries, backup: Backup });
+export const SavedDocument = s.assign(AppData, s.object({ backup: Backup }));
