@@ -9,7 +9,7 @@ const PERSON =
   "student|pupil|learner|participant|attendee|entrant|employee|member|player";
 const KIND_OF_NAME = `full|first|middle|last|given|family|preferred|team|guest|child|${PERSON}`;
 const NAME_HEADING = new RegExp(
-  `^(((${KIND_OF_NAME})(['’]?s)? ?|sur|fore)?name(s|\\(s\\))?|vorname|nachname|noms?|prénom|nombres?|apellidos?|naam)$`,
+  `^(((${KIND_OF_NAME})(['’]?s)? ?|sur|fore)?name(s|\\(s\\))?|vorname|nachname|noms?|prénom|nombres?|apellidos?)$`,
 );
 // These may also be things to pick from, as in "Teacher, Student, Parent".
 const LIKELY_HEADING = new RegExp(
@@ -18,6 +18,13 @@ const LIKELY_HEADING = new RegExp(
 
 function labelOf(cell) {
   return cleanText(unquoteCells(cell).replace(/[_*#:]/g, " ")).toLowerCase();
+}
+
+function labelsOf(cells) {
+  const labels = cells.map(labelOf);
+  // "First, Last" is a header, but "First" alone may open a list of places.
+  const isShortened = labels.includes("first") && labels.includes("last");
+  return isShortened ? labels.map((label) => `${label} name`) : labels;
 }
 
 function columnsMatching(labels, heading) {
@@ -30,7 +37,7 @@ function headerAt(lines, index) {
   const line = lines[index];
   if (line.length > MAX_HEADER_LENGTH) return null;
   const separator = separatorOf(line);
-  const labels = splitCells(line, separator).map(labelOf);
+  const labels = labelsOf(splitCells(line, separator));
 
   let nameColumns = columnsMatching(labels, NAME_HEADING);
   const opensBlock =

@@ -12,6 +12,9 @@ const NUMBER =
 // U+F0B7 and U+F0A7 are Word's bullets. A dash before a digit is a minus sign.
 const BULLET =
   /^\s*(?:[•◦▪▫‣⁃·●○■□◆►➢✓✔☐☑☒・\uf0b7\uf0a7]\ufe0f?|[-–—*+](?!\d)|o\t|(?=\[[ xX]?\]))\s*(?:\[[ xX]?\])?/;
+const OPENS_QUOTED_CELL = /(^|[\t;,])"[^\t;,]/;
+// A Markdown heading or code fence, or Excel's note of its separator.
+const MARKUP = /^(#+ +\D|```|sep=.$)/;
 const BARE_NUMBER = /^\s*[1-9]\d*\s/;
 
 const filled = (lines) => lines.filter((line) => line.trim() !== "");
@@ -30,15 +33,40 @@ function joinWrappedCells(lines) {
   for (const line of lines) {
     const above = joined.at(-1) ?? "";
     const closesCell =
-      above.startsWith('"') &&
+      OPENS_QUOTED_CELL.test(above) &&
       hasOddQuotes(above) &&
-      !line.startsWith('"') &&
+      !OPENS_QUOTED_CELL.test(line) &&
       hasOddQuotes(line);
     if (closesCell) joined[joined.length - 1] = `${above} ${line}`;
     else joined.push(line);
   }
   if (joined.length === lines.length) return null;
   return { lines: joined, notice: "Joined cells that ran over two lines." };
+}
+
+function dropMarkup(lines) {
+  const markup = lines.filter((line) => MARKUP.test(line));
+  if (markup.length === 0 || markup.length === filled(lines).length)
+    return null;
+  return {
+    lines: lines.map((line) => (MARKUP.test(line) ? "" : line)),
+    notice: `Left out ${firstFew(markup.map(quote), 3)}.`,
+  };
+}
+
+/** A first line that stands apart from a numbered or bulleted list is its title. */
+function dropListTitle(lines) {
+  const [title, ...rest] = lines;
+  const isMarked = (line) => NUMBER.test(line) || BULLET.test(line);
+  const isTitle =
+    filled(rest).length > 1 &&
+    (rest[0] === "" || title.endsWith(":")) &&
+    title !== "" &&
+    !isMarked(title) &&
+    filled(rest).every(isMarked);
+  return isTitle
+    ? { lines: rest, notice: `Left out the title ${quote(title)}.` }
+    : null;
 }
 
 function dropHeader(lines) {
@@ -125,11 +153,13 @@ function dropBullets(lines) {
 }
 
 const STEPS = [
+  dropMarkup,
   joinWrappedCells,
   dropHeader,
   splitSingleLine,
   dropEmptyCells,
   dropQuotes,
+  dropListTitle,
   dropBullets,
   dropNumbers,
 ];
