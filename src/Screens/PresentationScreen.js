@@ -9,7 +9,7 @@ import NameBoard from "../components/NameBoard";
 import { revealDraw } from "../store/pickThunks";
 import { selectDraw, selectSettings, selectShow } from "../store/selectors";
 import styles from "../styles/screens/PresentationScreen.styles";
-import { COLOR, HEADING_MAX_SCALE } from "../styles/tokens";
+import { COLOR, SCALE_CAP } from "../styles/tokens";
 import { useSafePadding } from "../styles/useSafePadding";
 import { firstReadableOn } from "../utils/contrast";
 import { SETTING_RANGES } from "../utils/schema";
@@ -75,7 +75,7 @@ export default function PresentationScreen({ navigation, route }) {
           <Text
             role="heading"
             numberOfLines={1}
-            maxFontSizeMultiplier={HEADING_MAX_SCALE}
+            maxFontSizeMultiplier={SCALE_CAP}
             style={[styles.listName, { color }]}
           >
             {draw.listName}

@@ -1,15 +1,20 @@
-import { HEADING_MAX_SCALE } from "../styles/tokens";
+import { SCALE_CAP } from "../styles/tokens";
 import { LINE_BREAK } from "../utils/names";
 import Button from "./Button";
 import Field from "./Field";
 
 export default function AddField({ text, error, autoFocus, onChange, onAdd }) {
-  // Line breaks come from a paste, or from a keyboard that types its return
-  // key as text. A refused paste stays in the field, and can then be edited.
   function handleChange(newText) {
-    const gainedLines = LINE_BREAK.test(newText) && !LINE_BREAK.test(text);
+    // Some keyboards type their return key as text instead of submitting.
+    const isReturnKey = newText !== text && newText.replace("\n", "") === text;
+    if (isReturnKey && !LINE_BREAK.test(text)) {
+      onAdd(text);
+      return;
+    }
     onChange(newText);
-    if (gainedLines) onAdd(newText);
+    // A refused paste stays in the field, where editing it adds nothing yet.
+    const isPaste = LINE_BREAK.test(newText) && !LINE_BREAK.test(text);
+    if (isPaste) onAdd(newText);
   }
 
   return (
@@ -28,7 +33,7 @@ export default function AddField({ text, error, autoFocus, onChange, onAdd }) {
       <Button
         kind="primary"
         label="Add"
-        maxScale={HEADING_MAX_SCALE}
+        maxScale={SCALE_CAP}
         onPress={() => onAdd(text)}
       />
     </Field>

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import styles from "../styles/components/Banner.styles";
+import { SCALE_CAP } from "../styles/tokens";
 import LiveText from "./LiveText";
 
 /** A message, with any buttons that answer it as its children. */
@@ -8,6 +9,7 @@ export default function Banner({ text, isError = false, children }) {
     <View style={[styles.banner, isError && styles.errorBanner]}>
       <LiveText
         text={text}
+        maxFontSizeMultiplier={SCALE_CAP}
         style={[styles.text, isError && styles.errorText]}
       />
       <View style={styles.buttons}>{children}</View>

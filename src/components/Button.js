@@ -1,17 +1,17 @@
 import { Pressable, Text } from "react-native";
 import styles from "../styles/components/Button.styles";
-import { HEADING_MAX_SCALE } from "../styles/tokens";
+import { SCALE_CAP } from "../styles/tokens";
 
 const KINDS = {
   hero: {
     box: [styles.primary, styles.hero],
     text: styles.heroText,
-    maxScale: HEADING_MAX_SCALE,
+    maxScale: SCALE_CAP,
   },
   symbol: {
     box: [styles.secondary, styles.symbol],
     text: styles.symbolText,
-    maxScale: HEADING_MAX_SCALE,
+    maxScale: SCALE_CAP,
   },
   primary: { box: styles.primary, text: styles.inkText },
   secondary: { box: styles.secondary, text: styles.lightText },

@@ -2,7 +2,7 @@ import { Platform, Text, useWindowDimensions, View } from "react-native";
 import Dialog from "react-native-dialog";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styles from "../styles/components/DialogFrame.styles";
-import { HEADING_MAX_SCALE, SPACE } from "../styles/tokens";
+import { SCALE_CAP, SPACE } from "../styles/tokens";
 
 const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
 const KEYBOARD_SHARE = { portrait: 0.4, landscape: 0.52 };
@@ -47,7 +47,7 @@ export default function DialogFrame({
         <Text
           role="heading"
           style={styles.title}
-          maxFontSizeMultiplier={HEADING_MAX_SCALE}
+          maxFontSizeMultiplier={SCALE_CAP}
         >
           {title}
         </Text>

@@ -1,6 +1,6 @@
 import { ScrollView, Text, View } from "react-native";
 import styles from "../styles/components/EmptyState.styles";
-import { HEADING_MAX_SCALE } from "../styles/tokens";
+import { SCALE_CAP } from "../styles/tokens";
 import { useLayout } from "../styles/useLayout";
 import ButtonRow from "./ButtonRow";
 import Mark from "./Mark";
@@ -20,7 +20,7 @@ export default function EmptyState({ title, message, children }) {
         <Text
           role="heading"
           style={[styles.title, centred]}
-          maxFontSizeMultiplier={HEADING_MAX_SCALE}
+          maxFontSizeMultiplier={SCALE_CAP}
         >
           {title}
         </Text>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Text, TextInput, View } from "react-native";
 import styles from "../styles/components/Field.styles";
-import { COLOR, HEADING_MAX_SCALE } from "../styles/tokens";
+import { COLOR, SCALE_CAP } from "../styles/tokens";
 import LiveText from "./LiveText";
 
 /** A text input with its error below. Its children are buttons beside it. */
@@ -19,7 +19,7 @@ export default function Field({
         {showsLabel && (
           <Text
             style={styles.label}
-            maxFontSizeMultiplier={HEADING_MAX_SCALE}
+            maxFontSizeMultiplier={SCALE_CAP}
             aria-hidden
           >
             {label}

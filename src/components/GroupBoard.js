@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { Text, View } from "react-native";
 import styles from "../styles/components/GroupBoard.styles";
-import { groupsOf, nameLine } from "../utils/drawText";
+import { groupsOf, nameLines } from "../utils/drawText";
 import { countOf } from "../utils/wording";
 import Entrance from "./Entrance";
 import LongList from "./LongList";
@@ -12,7 +12,7 @@ const NAMES_PER_CARD = 40;
 function cardsOf(draw, numbered) {
   const cards = [];
   for (const { title, names } of groupsOf(draw)) {
-    const lines = names.map((name, index) => nameLine(name, index, numbered));
+    const lines = nameLines(names, numbered);
     for (let start = 0; start < lines.length; start += NAMES_PER_CARD) {
       cards.push({
         id: `${title}/${start}`,

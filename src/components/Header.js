@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { Text, View } from "react-native";
 import styles from "../styles/components/Header.styles";
-import { COLOR, HEADING_MAX_SCALE } from "../styles/tokens";
+import { COLOR, SCALE_CAP } from "../styles/tokens";
 import { useLayout } from "../styles/useLayout";
 import { useSafePadding } from "../styles/useSafePadding";
 import Button from "./Button";
@@ -33,7 +33,7 @@ export default function Header({
         role="heading"
         style={listName ? styles.listName : titleStyle}
         numberOfLines={titleHasOwnRow ? 2 : 1}
-        maxFontSizeMultiplier={HEADING_MAX_SCALE}
+        maxFontSizeMultiplier={SCALE_CAP}
       >
         {listName ?? title}
       </Text>
@@ -41,7 +41,7 @@ export default function Header({
         <Text
           style={styles.caption}
           numberOfLines={2}
-          maxFontSizeMultiplier={HEADING_MAX_SCALE}
+          maxFontSizeMultiplier={SCALE_CAP}
         >
           {caption}
         </Text>
@@ -49,7 +49,7 @@ export default function Header({
     </View>
   );
   const right = action ? (
-    <Button kind="primary" maxScale={HEADING_MAX_SCALE} {...action} />
+    <Button kind="primary" maxScale={SCALE_CAP} {...action} />
   ) : (
     menu
   );
@@ -63,11 +63,7 @@ export default function Header({
       <View style={[styles.content, isLandscape && styles.oneRow]}>
         <View style={[styles.bar, isLandscape && styles.fill]}>
           {onBack ? (
-            <Button
-              label="Back"
-              maxScale={HEADING_MAX_SCALE}
-              onPress={onBack}
-            />
+            <Button label="Back" maxScale={SCALE_CAP} onPress={onBack} />
           ) : (
             <Mark style={styles.mark} />
           )}

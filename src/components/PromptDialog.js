@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { HEADING_MAX_SCALE } from "../styles/tokens";
+import { SCALE_CAP } from "../styles/tokens";
 import { useLayout } from "../styles/useLayout";
 import Button from "./Button";
 import ButtonRow from "./ButtonRow";
@@ -33,7 +33,7 @@ export default function PromptDialog({
     }
   }
 
-  const sizing = { grow: !isLandscape, maxScale: HEADING_MAX_SCALE };
+  const sizing = { grow: !isLandscape, maxScale: SCALE_CAP };
   const buttons = (
     <ButtonRow>
       <Button label="Cancel" onPress={onClose} {...sizing} />

@@ -1,6 +1,6 @@
 import { ScrollView, Text, View } from "react-native";
 import styles from "../styles/components/ResultCard.styles";
-import { COLOR, HEADING_MAX_SCALE } from "../styles/tokens";
+import { COLOR, SCALE_CAP } from "../styles/tokens";
 import Button from "./Button";
 import Entrance from "./Entrance";
 import Mark from "./Mark";
@@ -45,7 +45,7 @@ export default function ResultCard({
         />
       ) : (
         <ScrollView contentContainerStyle={styles.words}>
-          <Text style={styles.title} maxFontSizeMultiplier={HEADING_MAX_SCALE}>
+          <Text style={styles.title} maxFontSizeMultiplier={SCALE_CAP}>
             {title}
           </Text>
           {message && <Text style={styles.message}>{message}</Text>}
@@ -57,15 +57,12 @@ export default function ResultCard({
           <Button
             kind="onCard"
             label="Undo"
-            maxScale={HEADING_MAX_SCALE}
+            maxScale={SCALE_CAP}
             onPress={onUndo}
           />
         )}
         {caption && (
-          <Text
-            style={styles.caption}
-            maxFontSizeMultiplier={HEADING_MAX_SCALE}
-          >
+          <Text style={styles.caption} maxFontSizeMultiplier={SCALE_CAP}>
             {caption}
           </Text>
         )}
@@ -73,7 +70,7 @@ export default function ResultCard({
           <Button
             kind="onCard"
             label="Copy"
-            maxScale={HEADING_MAX_SCALE}
+            maxScale={SCALE_CAP}
             onPress={onCopy}
           />
         )}

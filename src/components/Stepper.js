@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Pressable, Text, View } from "react-native";
 import styles from "../styles/components/Stepper.styles";
-import { HEADING_MAX_SCALE } from "../styles/tokens";
+import { SCALE_CAP } from "../styles/tokens";
 import { countOf, formatNumber } from "../utils/wording";
 import Button from "./Button";
 import CountDialog from "./CountDialog";
@@ -33,10 +33,7 @@ export default function Stepper({ label, unit, value, max, onChange, onAll }) {
             max < 1 && styles.disabled,
           ]}
         >
-          <Text
-            style={styles.valueText}
-            maxFontSizeMultiplier={HEADING_MAX_SCALE}
-          >
+          <Text style={styles.valueText} maxFontSizeMultiplier={SCALE_CAP}>
             {countOf(value, unit)}
           </Text>
         </Pressable>
@@ -50,7 +47,7 @@ export default function Stepper({ label, unit, value, max, onChange, onAll }) {
         {onAll && (
           <Button
             label="All"
-            maxScale={HEADING_MAX_SCALE}
+            maxScale={SCALE_CAP}
             disabled={isAtMax}
             onPress={onAll}
           />

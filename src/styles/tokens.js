@@ -67,8 +67,8 @@ export const TYPE = {
   caption: { fontSize: 14, color: COLOR.muted },
 };
 
-/** Headings are large already, so system text scaling stops here for them. */
-export const HEADING_MAX_SCALE = 1.4;
+/** Where system text scaling stops for headings, and for parts that can't scroll. */
+export const SCALE_CAP = 1.4;
 
 export const SURFACE = {
   card: {

@@ -7,8 +7,8 @@ const NAMES_IN_SHORT = 10;
 export const formatTime = (isoTime) =>
   format(new Date(isoTime), "d MMM yyyy, HH:mm");
 
-export function nameLine(name, index, numbered) {
-  return numbered ? `${index + 1}. ${name}` : name;
+export function nameLines(names, numbered) {
+  return numbered ? names.map((name, index) => `${index + 1}. ${name}`) : names;
 }
 
 /** A split keeps its names in one array, group after group. */
@@ -26,9 +26,7 @@ export function drawTag(draw) {
   return draw.groupSizes && countOf(draw.groupSizes.length, "group");
 }
 
-function namesText(names, numbered) {
-  return names.map((name, index) => nameLine(name, index, numbered)).join("\n");
-}
+const namesText = (names, numbered) => nameLines(names, numbered).join("\n");
 
 /** A draw as it is copied: one name a line. */
 export function drawText(draw, numbered) {

@@ -38,6 +38,14 @@ export default function ImportOptions({ draft, canTidy }) {
         ]}
         onChange={chooseDestination}
       />
+      {knownCount > 0 && (
+        <SwitchRow
+          label="Skip names already there"
+          hint={`${countOf(knownCount, "name is", "names are")} already in the list`}
+          value={draft.skipsKnown}
+          onChange={draft.setSkipsKnown}
+        />
+      )}
       {canTidy && (
         <SwitchRow
           label="Tidy up"
@@ -49,14 +57,6 @@ export default function ImportOptions({ draft, canTidy }) {
       {reading.problem && <Banner isError text={reading.problem} />}
       {reading.notices.length > 0 && (
         <Banner text={reading.notices.join("\n")} />
-      )}
-      {knownCount > 0 && (
-        <SwitchRow
-          label="Skip names already there"
-          hint={`${countOf(knownCount, "name is", "names are")} already in the list`}
-          value={draft.skipsKnown}
-          onChange={draft.setSkipsKnown}
-        />
       )}
       {isChoosing && (
         <ListChooserDialog

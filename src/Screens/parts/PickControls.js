@@ -27,7 +27,6 @@ export default function PickControls({ listId, turns, poolSize }) {
 
   return (
     <>
-      {poolSize === 0 && <Banner text={whyPoolIsEmpty(turns)} />}
       <AwayBanner listId={listId} awayCount={turns.away} />
       <ButtonRow>
         <Button
@@ -48,15 +47,19 @@ export default function PickControls({ listId, turns, poolSize }) {
           onPress={() => dispatch(listReset({ listId }))}
         />
       </ButtonRow>
-      <Stepper
-        label="Names to pick"
-        unit="name"
-        value={count}
-        max={poolSize}
-        onChange={chooseCount}
-        // Stays "all" when the pool grows again.
-        onAll={() => chooseCount(MAX_NAMES_PER_LIST)}
-      />
+      {poolSize === 0 ? (
+        <Banner text={whyPoolIsEmpty(turns)} />
+      ) : (
+        <Stepper
+          label="Names to pick"
+          unit="name"
+          value={count}
+          max={poolSize}
+          onChange={chooseCount}
+          // Stays "all" when the pool grows again.
+          onAll={() => chooseCount(MAX_NAMES_PER_LIST)}
+        />
+      )}
       <SwitchRow
         label="With replacement"
         hint={

@@ -1,11 +1,13 @@
 import { StyleSheet } from "react-native";
-import { COLOR, RADIUS, SPACE, TYPE } from "../tokens";
+import { COLOR, RADIUS, SPACE, TOUCH_TARGET, TYPE } from "../tokens";
 
 export default StyleSheet.create({
   banner: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
+    minHeight: TOUCH_TARGET,
     paddingLeft: SPACE.snug,
     paddingRight: SPACE.tiny,
     backgroundColor: COLOR.border,

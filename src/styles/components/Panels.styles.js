@@ -5,6 +5,7 @@ export default StyleSheet.create({
   panels: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignItems: "flex-start",
     gap: SPACE.snug,
     paddingVertical: SPACE.snug,
   },
