@@ -34,6 +34,7 @@ const phone = (platform) => ({
   resolver: "react-native-worklets/jest/resolver.js",
   setupFilesAfterEnv: [
     "<rootDir>/test/support/nativeViews.js",
+    "<rootDir>/test/support/phoneDecoding.js",
     "<rootDir>/test/support/setup.js",
   ],
   transformIgnorePatterns,
