@@ -8,6 +8,7 @@ import {
   dropInvisible,
   isBlank,
   LINE_BREAK,
+  UNDECODED,
 } from "./names";
 import { tidyLines } from "./tidy";
 import { countOf, firstFew, formatNumber } from "./wording";
@@ -21,7 +22,6 @@ const NO_NAMES = "This file has no names in it. Put one name on each line.";
 const TOO_MANY = `This file has more than ${formatNumber(MAX_NAMES_PER_LIST)} names, which is the most that a list holds.`;
 
 const FORMATTED_DOCUMENT = /^\s*(\{\\rtf|%PDF-|<\?xml|<!doctype|<html)/i;
-const UNDECODED = "\ufffd";
 const MAX_FILLED_LINES = MAX_TITLE_LINES + 1 + MAX_NAMES_PER_LIST;
 
 function checkIsNameText(text) {

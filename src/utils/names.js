@@ -3,6 +3,8 @@ import { countOf } from "./wording";
 
 export const EMPTY_NAME = "Name can't be empty";
 export const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
+/** What a decoder puts in place of bytes that it can't read. */
+export const UNDECODED = "\ufffd";
 
 const NOT_PLAIN_ASCII = /[^ -~]/;
 const CONTROLS = /[\0-\x08\x0e-\x1f\x7f-\x84\x86-\x9f]/g;
@@ -29,7 +31,9 @@ export function dropInvisible(text) {
 export function cleanText(text) {
   const spaced = dropInvisible(text).replace(SPACING, " ").trim();
   // On Android each normalize() is a call into Java, and ASCII needs none.
-  return NOT_PLAIN_ASCII.test(spaced) ? spaced.normalize("NFC") : spaced;
+  if (!NOT_PLAIN_ASCII.test(spaced)) return spaced;
+  // Import refuses a file that holds UNDECODED, so no backup may hold one.
+  return spaced.replaceAll(UNDECODED, "?").normalize("NFC");
 }
 
 /** Cuts between code points, so that no emoji is left in halves. */

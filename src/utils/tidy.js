@@ -1,6 +1,7 @@
 import { hasOddQuotes, separatorOf, splitCells, unquoteCells } from "./cells";
 import { findHeader } from "./header";
 import { cleanName } from "./names";
+import { firstFew } from "./wording";
 
 // Each step takes the file's lines, where a blank one is "", and returns the
 // new lines with a notice for the user, or null when it has nothing to do.
@@ -8,7 +9,7 @@ import { cleanName } from "./names";
 // "1. Ana", "(1) Ana", "1 - Ana", "#1 Ana" or a column of numbers, but neither
 // "1.5 kg", "10:30" nor "7-A".
 const NUMBER =
-  /^\s*(?:[(#]?\d+[.):、]+(?!\d)|\d+(?:\s*[-–—]\s|\t|[,;](?!\d))|#\d+\s)/;
+  /^\s*(?:[(#]?\d+[.):、]+(?!\d)|\d+(?:\s*[-–—]\s(?!\d)|\t|[,;](?!\d))|#\d+\s)/;
 // U+F0B7 and U+F0A7 are Word's bullets. A dash before a digit is a minus sign.
 const BULLET =
   /^\s*(?:[•◦▪▫‣⁃·●○■□◆►➢✓✔☐☑☒・\uf0b7\uf0a7]\ufe0f?|[-–—*+](?!\d)|o\t|(?=\[[ xX]?\]))\s*(?:\[[ xX]?\])?/;

@@ -1,0 +1,241 @@
+import * as fc from "fast-check";
+import { addTypedNames } from "../../src/store/entryThunks";
+import { awayMarked, modeChosen } from "../../src/store/listsSlice";
+import { makeGroups, undoLastStep } from "../../src/store/pickThunks";
+import { settingsChanged } from "../../src/store/settingsSlice";
+import { chooseZip, exportZip, restoreBackup } from "../../src/store/zipThunks";
+import { fakeFile } from "../fakes/fileChooser";
+import { createFakeServices } from "../fakes/services";
+import { anyListNames, anyName } from "../support/arbitraries";
+import { manyNames, TRIO, unzip, utf8, zipOf } from "../support/data";
+import { openTestStore } from "../support/store";
+
+const OVER_64_MB = 64 * 1024 * 1024 + 1;
+
+let source;
+let target;
+let listId;
+
+beforeEach(async () => {
+  source = await openTestStore(createFakeServices(1));
+  target = await openTestStore(createFakeServices(2));
+  listId = source.createList("Class A", TRIO);
+  source.pick(listId);
+});
+
+async function zipFrom(store) {
+  await store.dispatch(exportZip());
+  return store.services.sharing.zip.bytes;
+}
+
+async function restore(store, bytes, withSettings = false) {
+  store.services.fileChooser.nextFile = fakeFile("backup.zip", bytes);
+  const { data } = await store.dispatch(chooseZip());
+  store.dispatch(restoreBackup(data, { withSettings }));
+}
+
+test("export, wipe and restore give the same data", async () => {
+  const anyNames = fc.array(anyName, { minLength: 2 });
+  await fc.assert(
+    fc.asyncProperty(
+      anyListNames,
+      anyNames,
+      fc.nat(),
+      async (listNames, names, seed) => {
+        const store = await openTestStore(createFakeServices(seed));
+        store.dispatch(
+          settingsChanged({ presentationSeconds: (seed % 10) + 1 }),
+        );
+        for (const [index, name] of listNames.entries()) {
+          const id = store.createList(name, names);
+          store.dispatch(makeGroups(id, 2));
+          store.dispatch(
+            awayMarked({ listId: id, entryId: String(index), away: true }),
+          );
+          store.pick(id, index + 1);
+          if (index % 3 === 1) store.dispatch(undoLastStep(id));
+        }
+        const wiped = await openTestStore();
+        await restore(wiped, await zipFrom(store), true);
+        await wiped.restart();
+
+        expect(wiped.userData()).toEqual(store.userData());
+      },
+    ),
+    { numRuns: 60 },
+  );
+});
+
+test("history keeps its order though the clock went back", async () => {
+  jest.setSystemTime(new Date(2020, 0, 1));
+  source.pick(listId);
+  await restore(target, await zipFrom(source));
+
+  expect(target.state().draws).toEqual(source.state().draws);
+});
+
+test("a backup that was unpacked and zipped again in a folder restores", async () => {
+  const { "app-data.json": appData } = await unzip(await zipFrom(source));
+  await restore(
+    target,
+    await zipOf({
+      "backup/app-data.json": appData,
+      "__MACOSX/._app-data.json": "\0",
+    }),
+  );
+
+  expect(target.names(listId)).toEqual(TRIO);
+});
+
+describe("beside existing data", () => {
+  test("an identical list and its draws are skipped", async () => {
+    const before = source.userData();
+    await restore(source, await zipFrom(source));
+    expect(source.userData()).toEqual(before);
+  });
+
+  test("a list that has changed since comes in under a new name", async () => {
+    const zip = await zipFrom(source);
+    source.dispatch(addTypedNames(listId, "Dee"));
+    await restore(source, zip);
+    await source.restart();
+
+    expect(source.listNames()).toEqual(["Class A", "Class A (2)"]);
+    expect(source.state().lists.map(({ id }) => source.names(id))).toEqual([
+      [...TRIO, "Dee"],
+      TRIO,
+    ]);
+  });
+
+  test("a renamed list takes no name that the backup uses", async () => {
+    source.createList("Class A (2)", ["Eli"]);
+    target.createList("class a", ["Dee"]);
+    await restore(target, await zipFrom(source));
+
+    expect(target.listNames()).toEqual([
+      "class a",
+      "Class A (3)",
+      "Class A (2)",
+    ]);
+  });
+
+  test("restoring twice adds nothing", async () => {
+    target.pick(target.createList("Class A", ["Dee"]));
+    const zip = await zipFrom(source);
+    await restore(target, zip);
+    const afterOnce = target.userData();
+    await restore(target, zip);
+
+    expect(target.userData()).toEqual(afterOnce);
+  });
+
+  test("settings stay unless asked for", async () => {
+    source.dispatch(settingsChanged({ speechOn: true }));
+    await restore(target, await zipFrom(source));
+    expect(target.state().settings.speechOn).toBe(false);
+  });
+
+  test("no restored draw pushes one out of a full history", async () => {
+    jest.setSystemTime(new Date(2020, 0, 1));
+    const busy = target.createList("Busy", TRIO);
+    target.dispatch(modeChosen({ listId: busy, withReplacement: true }));
+    for (let draw = 0; draw < 1000; draw++) target.pick(busy);
+    const before = target.state().draws;
+    await restore(target, await zipFrom(source));
+
+    expect(target.state().draws).toEqual(before);
+  });
+
+  test("a backup that would pass 50,000 names adds nothing", async () => {
+    for (const name of manyNames(10, "List"))
+      target.createList(name, manyNames(5000));
+    const before = target.state();
+
+    await expect(restore(target, await zipFrom(source))).rejects.toThrow(
+      "50,000",
+    );
+    expect(target.state()).toBe(before);
+  });
+});
+
+describe("the message names the cause for", () => {
+  const expectRefusal = (bytes, message) =>
+    expect(restore(target, bytes)).rejects.toThrow(message);
+
+  test("a file that is no zip", () =>
+    expectRefusal(utf8("Ana"), "isn't a zip"));
+
+  test("a zip that is cut short", async () => {
+    await expectRefusal((await zipFrom(source)).slice(0, 300), "damaged");
+  });
+
+  test("a zip with one changed byte", async () => {
+    const bytes = await zipFrom(source);
+    bytes[Buffer.from(bytes).indexOf('"Ben"') + 1] = "K".charCodeAt(0);
+    await expectRefusal(bytes, "damaged");
+  });
+
+  test("a foreign zip", async () => {
+    await expectRefusal(
+      await zipOf({ "photo.jpg": "x" }),
+      "isn't a Hatful backup",
+    );
+  });
+
+  test("a zip over 64 MB, which is never read", async () => {
+    const read = jest.fn();
+    target.services.fileChooser.nextFile = {
+      name: "big.zip",
+      size: OVER_64_MB,
+      read,
+    };
+    await expect(target.dispatch(chooseZip())).rejects.toThrow(
+      "limit is 64 MB",
+    );
+    expect(read).not.toHaveBeenCalled();
+  });
+
+  function declareSize(bytes, size) {
+    const record = Buffer.from(bytes).lastIndexOf("PK\u0001\u0002");
+    new DataView(bytes.buffer).setUint32(record + 24, size, true);
+    return bytes;
+  }
+
+  test("a zip that says it unpacks to over 64 MB", async () => {
+    const bytes = declareSize(await zipOf({ "a.txt": "Ana" }), OVER_64_MB);
+    await expectRefusal(bytes, "too large once unpacked");
+  });
+
+  test("a zip that unpacks to over 64 MB without saying so", async () => {
+    const bytes = declareSize(
+      await zipOf({ "a.txt": new Uint8Array(OVER_64_MB) }),
+      10,
+    );
+    await expectRefusal(bytes, "too large once unpacked");
+  });
+
+  test.each([
+    ["a newer backup", '"version":1', '"version":2', "newer version"],
+    ["another app's data", '"hatful"', '"other"', "wasn't made by Hatful"],
+    [
+      "a setting out of range",
+      '"speechRate":1',
+      '"speechRate":9',
+      "damaged at settings.speechRate",
+    ],
+    ["two entries with one id", '"id":"2"', '"id":"1"', "damaged at lists.0"],
+    ["a blank name", '"text":"Ana"', '"text":" "', "a name that is blank"],
+    [
+      "an impossible date",
+      /"createdAt":"[^"]*"/,
+      '"createdAt":"soon"',
+      "damaged at lists.0.createdAt",
+    ],
+  ])("%s", async (kind, sound, faulty, message) => {
+    const { "app-data.json": appData } = await unzip(await zipFrom(source));
+    await expectRefusal(
+      await zipOf({ "app-data.json": appData.replace(sound, faulty) }),
+      message,
+    );
+  });
+});
