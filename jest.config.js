@@ -19,7 +19,7 @@ const transformIgnorePatterns = [
 
 const rules = {
   displayName: "rules",
-  testMatch: ["<rootDir>/test/{utils,store}/*.test.js"],
+  testMatch: ["<rootDir>/test/{config,store,utils}/*.test.js"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
   transformIgnorePatterns,
 };

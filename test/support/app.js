@@ -5,7 +5,7 @@ import {
   screen,
   within,
 } from "@testing-library/react-native";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { MenuProvider } from "react-native-popup-menu";
 import App from "../../App";
 import { settingsChanged } from "../../src/store/settingsSlice";
@@ -104,6 +104,13 @@ export const openScreen = (name) => chooseFromMenu("Menu", name);
 
 export const openList = (name) => tap(new RegExp(`^${name} [\\d,]+ /`));
 
+/** Launches with one list, "Class", and opens it. */
+export async function openPicker(names, settings) {
+  const services = await launch({ lists: { Class: names }, settings });
+  await openList("Class");
+  return services;
+}
+
 export async function setCount(count) {
   await tap(/^Names to pick/);
   await type("Names to pick", String(count));
@@ -122,14 +129,23 @@ export const textsIn = (element) =>
 
 export const drawnNames = () => textsIn(screen.getByTestId("name-board"));
 
-/** Each name row as "Ana", "Ana, Picked" or "Ana, Picked, Away". */
+// Recycled rows keep their place in the tree, and are positioned by `top`.
+function topOf(element) {
+  return StyleSheet.flatten(element.props.style)?.top ?? topOf(element.parent);
+}
+
+/** Each name row, top to bottom, as "Ana", "Ana, Picked" or "Ana, Picked, Away". */
 export function nameRows() {
-  return screen.queryAllByTestId("name-row").map((row) => {
-    const [name, ...rest] = textsIn(row);
-    return [name, ...rest.filter((text) => /^(Picked|Away)$/.test(text))].join(
-      ", ",
-    );
-  });
+  const rows = screen.queryAllByTestId("name-row");
+  return rows
+    .sort((a, b) => topOf(a) - topOf(b))
+    .map((row) => {
+      const [name, ...rest] = textsIn(row);
+      return [
+        name,
+        ...rest.filter((text) => /^(Picked|Away)$/.test(text)),
+      ].join(", ");
+    });
 }
 
 export const expectText = (text) =>

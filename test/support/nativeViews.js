@@ -1,8 +1,12 @@
 // Stands in for the layout and animation that only a phone does.
 import "react-native-gesture-handler/jestSetup";
+import { Dimensions } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
+
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phone, screen: phone });
 
 jest.mock(
   "react-native-safe-area-context",

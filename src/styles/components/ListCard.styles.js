@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { COLOR, RADIUS, SPACE, SURFACE, TYPE } from "../tokens";
+import { COLOR, RADIUS, SPACE, SURFACE, TOUCH_TARGET, TYPE } from "../tokens";
 
 export default StyleSheet.create({
   card: {
@@ -8,7 +8,13 @@ export default StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
   },
-  body: { flex: 1, gap: SPACE.snug, padding: SPACE.medium, paddingRight: 0 },
+  body: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    gap: SPACE.snug,
+    padding: SPACE.medium,
+    paddingRight: 0,
+  },
   pressed: SURFACE.pressed,
   heading: {
     flexDirection: "row",
