@@ -37,7 +37,11 @@ export const backupFolder = {
 
   canReach: async (folderUri) => new Directory(folderUri).exists,
 
-  hasFile: async (fileUri) => new File(fileUri).exists,
+  /** In bytes, or null when the file is gone. */
+  async sizeOf(fileUri) {
+    const file = new File(fileUri);
+    return file.exists ? file.size : null;
+  },
 
   /** The folder's files, each as `{ uri, name, size, read }`. */
   async listFiles(folderUri) {
@@ -67,7 +71,7 @@ export const backupFolder = {
     const file = new File(fileUri);
     // A plain write can leave the old tail on Android 10 and later.
     if (file.size > bytes.length) file.open(FileMode.Truncate).close();
-    file.write(bytes);
+    if (bytes.length > 0) file.write(bytes);
 
     const written = file.bytesSync();
     const isIntact =

@@ -1,23 +1,11 @@
 import { fileNameKey, freeFileName } from "../utils/fileNames";
 import { wantedFiles } from "../utils/folderFiles";
 import { fileClaimed, fileWentMissing } from "./backupSlice";
-import { selectBackup } from "./selectors";
+import { selectBackup, selectClaim } from "./selectors";
 
-const selectClaim = (state, owner) => selectBackup(state).files[owner];
-
-const forgetMissingFiles =
-  () =>
-  async (dispatch, getState, { backupFolder }) => {
-    const { files } = selectBackup(getState());
-    for (const [owner, { uri }] of Object.entries(files)) {
-      if (!(await backupFolder.hasFile(uri))) dispatch(fileWentMissing(owner));
-    }
-  };
-
-const rewriteIfChanged =
+const rewrite =
   ({ owner, bytes, checksum }, claim) =>
   async (dispatch, getState, { backupFolder }) => {
-    if (claim.checksum === checksum) return;
     // Should the write fail, nobody knows what the file holds.
     dispatch(fileClaimed({ owner, file: { ...claim, checksum: null } }));
     await backupFolder.writeFile(claim.uri, bytes);
@@ -49,34 +37,51 @@ const writeUnderNewName =
     }
   };
 
-const writeUnderNewNames =
-  (files) =>
+/** Updates the file that its owner has. Returns false if it needs a new one. */
+const updateInPlace =
+  (file) =>
   async (dispatch, getState, { backupFolder }) => {
-    const present = await backupFolder.listFiles(
-      selectBackup(getState()).folderUri,
-    );
-    const takenKeys = new Set(present.map(({ name }) => fileNameKey(name)));
-    for (const file of files)
-      await dispatch(writeUnderNewName(file, takenKeys));
+    const claim = selectClaim(getState(), file.owner);
+    if (!claim) return false;
 
-    // After a change of case, or a swap of two names, the plain name is free only now.
-    for (const file of files) {
-      if (!takenKeys.has(fileNameKey(`${file.stem}.txt`))) {
-        await dispatch(writeUnderNewName(file, takenKeys));
-      }
+    const size = await backupFolder.sizeOf(claim.uri);
+    if (size === null) dispatch(fileWentMissing(file.owner));
+    if (size === null || claim.stem !== file.stem) return false;
+
+    if (claim.checksum !== file.checksum || size !== file.bytes.length) {
+      await dispatch(rewrite(file, claim));
     }
+    return true;
   };
 
-/** Brings the backup folder up to date, writing only what changed. */
-export const syncFolder = () => async (dispatch, getState) => {
-  await dispatch(forgetMissingFiles());
+/**
+ * Brings the backup folder up to date, writing only what changed. A file that
+ * fails doesn't stop the others: the first error is thrown at the end.
+ */
+export const syncFolder =
+  () =>
+  async (dispatch, getState, { backupFolder }) => {
+    const errors = [];
+    async function tryEach(files, job) {
+      for (const file of files)
+        await job(file).catch((error) => errors.push(error));
+    }
 
-  const newOrRenamed = [];
-  for (const file of wantedFiles(getState())) {
-    const claim = selectClaim(getState(), file.owner);
-    if (claim?.stem === file.stem)
-      await dispatch(rewriteIfChanged(file, claim));
-    else newOrRenamed.push(file);
-  }
-  if (newOrRenamed.length > 0) await dispatch(writeUnderNewNames(newOrRenamed));
-};
+    const unplaced = [];
+    await tryEach(wantedFiles(getState()), async (file) => {
+      if (!(await dispatch(updateInPlace(file)))) unplaced.push(file);
+    });
+
+    if (unplaced.length > 0) {
+      const { folderUri } = selectBackup(getState());
+      const present = await backupFolder.listFiles(folderUri);
+      const takenKeys = new Set(present.map(({ name }) => fileNameKey(name)));
+      const place = (file) => dispatch(writeUnderNewName(file, takenKeys));
+      await tryEach(unplaced, place);
+      // After a change of case or a swap of names, the plain name is free only now.
+      await tryEach(unplaced, async (file) => {
+        if (!takenKeys.has(fileNameKey(`${file.stem}.txt`))) await place(file);
+      });
+    }
+    if (errors.length > 0) throw errors[0];
+  };

@@ -1,4 +1,4 @@
-import { isListFile } from "../utils/fileNames";
+import { isListFile, withoutExtension } from "../utils/fileNames";
 import { fileForList } from "../utils/folderFiles";
 import { sortByName } from "../utils/listNames";
 import {
@@ -9,7 +9,12 @@ import {
 } from "./backupSlice";
 import { timestamp } from "./clock";
 import { syncFolder } from "./folderSync";
-import { selectBackup, selectIsClaimed, selectList } from "./selectors";
+import {
+  selectBackup,
+  selectClaim,
+  selectIsClaimed,
+  selectList,
+} from "./selectors";
 
 const REVOKED =
   "Hatful can't reach the backup folder. It was moved, or access was taken away. Choose it again.";
@@ -75,10 +80,16 @@ export const chooseFolder =
     return unknown;
   };
 
-/** Lets a list that was restored from a folder file go on backing up to it. */
+/**
+ * Lets a list that was restored from a folder file go on backing up to it, but
+ * only if it holds exactly what the file does, so overwriting loses nothing.
+ */
 export const claimRestoredFile = (listId, file) => (dispatch, getState) => {
-  if (selectIsClaimed(getState(), file)) return;
-  const { stem, checksum } = fileForList(selectList(getState(), listId));
-  const claim = { uri: file.uri, name: file.name, stem, checksum };
-  dispatch(fileClaimed({ owner: listId, file: claim }));
+  const state = getState();
+  const isExact =
+    fileForList(selectList(state, listId)).checksum === file.checksum;
+  if (isExact && !selectClaim(state, listId) && !selectIsClaimed(state, file)) {
+    const stem = withoutExtension(file.name);
+    dispatch(fileClaimed({ owner: listId, file: { ...file, stem } }));
+  }
 };

@@ -15,7 +15,7 @@ import { selectList, selectLists } from "./selectors";
 
 /**
  * Adds `names` to the list `listId` or, with none, makes a list `listName`.
- * `folderFile` is the backup file that holds just these names, if one does.
+ * `folderFile` is the backup file that they came from, if any.
  * Returns what to tell the user.
  */
 export const importNames =
@@ -40,8 +40,13 @@ const importUnderFreeName = (request) => (dispatch, getState) => {
       return !current || sameNames(textsOf(current.entries), request.names);
     },
   );
-  if (findListNamed(lists, listName)) return `Already here as “${listName}”`;
-  return dispatch(importNames({ ...request, listName }));
+  const twin = findListNamed(lists, listName);
+  if (!twin) return dispatch(importNames({ ...request, listName }));
+
+  if (request.folderFile) {
+    dispatch(claimRestoredFile(twin.id, request.folderFile));
+  }
+  return `Already here as “${twin.name}”`;
 };
 
 /**
@@ -63,15 +68,12 @@ export const importFileWithoutAsking =
   (file, { fromFolder }) =>
   async (dispatch) => {
     const readings = await readBothWays(file);
-    const { names, problem } = fromFolder
+    const { names, notices, problem } = fromFolder
       ? readings.asWritten
       : readings.tidied;
     if (problem) return problem;
-    return dispatch(
-      importWithoutAsking({
-        names,
-        listName: listNameFromFile(file.name),
-        folderFile: fromFolder ? file : null,
-      }),
-    );
+
+    const listName = listNameFromFile(file.name);
+    const request = { names, listName, folderFile: readings.folderFile };
+    return [dispatch(importWithoutAsking(request)), ...notices].join("\n");
   };

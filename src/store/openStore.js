@@ -29,6 +29,8 @@ async function createPersistedStore(services) {
     timeout: 0,
     serialize: false,
     getStoredState: async () => savedDocument.loaded,
+    // redux-persist decides when to save. The write is saveNow's, which Try
+    // again and going to the background use too.
     storage: { setItem: () => store.dispatch(saveNow()) },
   };
   const extraArgument = {

@@ -49,6 +49,9 @@ export function selectLatestPick(state, listId) {
 export const selectLatestGroups = (state, listId) =>
   state.draws.find((draw) => draw.groupSizes && draw.listId === listId);
 
+/** The folder file of a list id, or of "history". */
+export const selectClaim = (state, owner) => state.backup.files[owner];
+
 /**
  * Whether a file in the backup folder is this install's. Names count too, since
  * iOS can spell one file's URI differently when it lists and when it creates.

@@ -16,7 +16,8 @@ export function fileNameKey(name) {
 }
 
 const looksLikeHistory = (stem) => HISTORY_LIKE.test(fileNameKey(stem));
-const withoutExtension = (fileName) =>
+
+export const withoutExtension = (fileName) =>
   fileName.replace(/\.(txt|text|csv|tsv|md)$/i, "");
 
 function cutToFit(name) {

@@ -1,3 +1,4 @@
+import { crc32 } from "@exodus/bytes/crc.js";
 import { textsOf } from "./entries";
 import { readFile } from "./files";
 import { MAX_TEXT_FILE_MB } from "./limits";
@@ -18,7 +19,10 @@ function readingOf(bytes, tidy) {
   }
 }
 
-/** A file read both ways, each as `{ names, notices, problem }`. Never rejects. */
+/**
+ * A file read both ways, each as `{ names, notices, problem }`. Never rejects.
+ * `folderFile` is set for a file in the backup folder, the only kind with a URI.
+ */
 export async function readBothWays(file) {
   try {
     const bytes = await readFile(file, MAX_TEXT_FILE_MB);
@@ -28,6 +32,11 @@ export async function readBothWays(file) {
       tidied,
       asWritten,
       canTidy: !sameNames(tidied.names, asWritten.names),
+      folderFile: file.uri && {
+        uri: file.uri,
+        name: file.name,
+        checksum: crc32(bytes),
+      },
     };
   } catch (error) {
     const failed = failedReading(error);

@@ -46,7 +46,8 @@ export function createFakeBackupFolder() {
       return FOLDER_URI;
     },
     canReach: async () => !fake.isRevoked,
-    hasFile: async (uri) => !fake.isRevoked && files.has(nameOf(uri)),
+    sizeOf: async (uri) =>
+      fake.isRevoked ? null : (files.get(nameOf(uri))?.length ?? null),
     async listFiles() {
       // Android answers a refused listing with no files, not with an error.
       if (fake.isRevoked) return [];

@@ -62,7 +62,7 @@ test("a write that didn't take is an error", async () => {
 test("a removed file is gone", async () => {
   const uri = await backupFolder.createFile(FOLDER, "Class A.txt");
   await backupFolder.removeFile(uri);
-  expect(await backupFolder.hasFile(uri)).toBe(false);
+  expect(await backupFolder.sizeOf(uri)).toBeNull();
 });
 
 test("files are listed by their real names, even where the URI ends in an id", async () => {

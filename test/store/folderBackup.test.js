@@ -175,3 +175,23 @@ test("cancelling the folder chooser changes nothing", async () => {
   await store.dispatch(chooseFolder());
   expect(store.state()).toBe(before);
 });
+
+test("one file that refuses writes doesn't stop the others", async () => {
+  const { writeFile } = folder;
+  folder.writeFile = (uri, bytes) =>
+    uri.includes("Class")
+      ? Promise.reject(new Error("Locked"))
+      : writeFile(uri, bytes);
+  addDee();
+  store.createList("Choir", TRIO);
+  await backUp();
+
+  expect(folder.textOf("Choir.txt")).toBe(TRIO_FILE);
+  expect(store.state().backup.lastError).toMatch("Locked");
+});
+
+test("a file that was blanked is written again", async () => {
+  folder.put("Class A.txt", "");
+  await backUp();
+  expect(folder.textOf("Class A.txt")).toBe(TRIO_FILE);
+});

@@ -3,7 +3,6 @@ import { useSelector } from "react-redux";
 import { selectList } from "../../store/selectors";
 import { listNameFromFile } from "../../utils/fileNames";
 import { previewRows } from "../../utils/importDraft";
-import { sameNames } from "../../utils/names";
 import { useImportJob } from "./useImport";
 
 /** What the user has chosen for one file, and the `request` that imports it so. */
@@ -28,15 +27,8 @@ export function useImportDraft(file, readings) {
   );
   const request = useMemo(() => {
     const names = rows.filter((row) => row.isIncluded).map((row) => row.name);
-    const restoresWholeFile =
-      job.fromFolder && sameNames(names, readings.asWritten.names);
-    return {
-      names,
-      listId,
-      listName,
-      folderFile: restoresWholeFile ? file : null,
-    };
-  }, [rows, job, readings, listId, listName, file]);
+    return { names, listId, listName, folderFile: readings.folderFile };
+  }, [rows, listId, listName, readings]);
 
   function switchTidy(isOn) {
     setIsTidy(isOn);
