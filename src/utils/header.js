@@ -40,9 +40,8 @@ function headerAt(lines, index) {
   const labels = labelsOf(splitCells(line, separator));
 
   let nameColumns = columnsMatching(labels, NAME_HEADING);
-  const opensBlock =
-    index === 0 || (lines[index - 1] === "" && lines[index + 1] !== "");
-  if (nameColumns.length === 0 && opensBlock) {
+  const isBelowTitle = index === 2 && lines[1] === "" && lines[3] !== "";
+  if (nameColumns.length === 0 && (index === 0 || isBelowTitle)) {
     nameColumns = columnsMatching(labels, LIKELY_HEADING);
     // In "Ana, student" the word is a value, and so is one that comes again.
     if (nameColumns[0] !== 0 || lines.includes(line, index + 1)) return null;

@@ -80,7 +80,10 @@ function dropHeader(lines) {
     ? `Left out the header ${quote(lines[index])} and, above it, ${titles}.`
     : `Left out the header ${quote(lines[index])}.`;
   const rows = filled(lines.slice(index)).filter((row) => row !== lines[index]);
-  if (nameColumns.length === columnCount) return { lines: rows, notice };
+  // Under a typed "Last name, First name" the comma belongs to each name.
+  const isTypedPair =
+    nameColumns.length === columnCount && lines[index].includes(", ");
+  if (columnCount === 1 || isTypedPair) return { lines: rows, notice };
 
   const nameIn = (row) => {
     const cells = splitCells(row, separator);

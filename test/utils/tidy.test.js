@@ -67,6 +67,12 @@ test.each([
     "Last name, First name\nLi, Bo",
     ["Li, Bo"],
   ],
+  ["only name columns", "First name,Last name\nBo,Li", ["Bo Li"]],
+  [
+    "a heading part-way down",
+    "Bo\nAl\n\nGuests\nKim",
+    ["Bo", "Al", "Guests", "Kim"],
+  ],
   ["numbered tickets", "1. 007\n2. 012", ["007", "012"]],
   [
     "a numbered name of full length",
