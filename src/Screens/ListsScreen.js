@@ -25,7 +25,7 @@ export default function ListsScreen({ navigation }) {
   const startImport = useStartImport();
   const task = useTask();
   const [dialog, setDialog] = useState(null);
-  const { lastError, accessLost } = useSelector(selectBackup);
+  const { autoBackup, lastError, accessLost } = useSelector(selectBackup);
 
   // While another screen covers this one, a pick or an edit doesn't redraw it.
   const isFocused = useIsFocused();
@@ -72,7 +72,7 @@ export default function ListsScreen({ navigation }) {
         />
       );
     }
-    if (!lastError) return null;
+    if (!autoBackup || !lastError) return null;
     const needsReconnecting = accessLost && !backupFolder.keepsAccess;
     return (
       <Banner

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../components/Button";
 import EmptyState from "../components/EmptyState";
@@ -21,6 +21,7 @@ export default function PickerScreen({ navigation, route }) {
   const poolSize = useSelector((state) => selectPool(state, listId).length);
   const { presentationOn } = useSelector(selectSettings);
   const turns = useMemo(() => countTurns(list.entries), [list.entries]);
+  const [isTypingCount, setIsTypingCount] = useState(false);
 
   const edit = () => navigation.navigate("Editor", { listId });
 
@@ -29,7 +30,7 @@ export default function PickerScreen({ navigation, route }) {
     if (draw && presentationOn)
       navigation.navigate("Presentation", { drawId: draw.id });
   }
-  useShake(pick);
+  useShake(pick, { isPaused: isTypingCount });
 
   // Leaving the list ends whatever its last draw set going.
   useEffect(() => {
@@ -57,7 +58,12 @@ export default function PickerScreen({ navigation, route }) {
             />
           }
         >
-          <PickControls listId={listId} turns={turns} poolSize={poolSize} />
+          <PickControls
+            listId={listId}
+            turns={turns}
+            poolSize={poolSize}
+            onTypingChange={setIsTypingCount}
+          />
         </Stage>
       ) : (
         <EmptyState

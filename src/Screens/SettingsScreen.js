@@ -56,7 +56,11 @@ export default function SettingsScreen() {
         </Panel>
 
         <Panel title="Speech">
-          <SwitchRow label="Speak the names" {...bind("speechOn")} />
+          <SwitchRow
+            label="Speak the names"
+            hint="Volume up, silent mode off"
+            {...bind("speechOn")}
+          />
           <SliderRow
             label="Speech rate"
             valueText={`${settings.speechRate.toFixed(1)}×`}

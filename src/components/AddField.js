@@ -4,17 +4,24 @@ import Button from "./Button";
 import Field from "./Field";
 
 export default function AddField({ text, error, autoFocus, onChange, onAdd }) {
+  function pressReturn() {
+    // A hardware key can submit twice: on its way down, and again on its way up.
+    if (text !== "") onAdd(text);
+  }
+
   function handleChange(newText) {
-    // Some keyboards type their return key as text instead of submitting.
-    const isReturnKey = newText !== text && newText.replace("\n", "") === text;
-    if (isReturnKey && !LINE_BREAK.test(text)) {
-      onAdd(text);
-      return;
+    // The field has line breaks only while a refused paste is being edited.
+    const gainedLineBreak = LINE_BREAK.test(newText) && !LINE_BREAK.test(text);
+    if (!gainedLineBreak) {
+      onChange(newText);
+    } else if (newText.split(LINE_BREAK).join("") === text) {
+      // Some keyboards type their return key as text.
+      pressReturn();
+    } else {
+      // A paste. It goes into the field too, to stay there if it is refused.
+      onChange(newText.trim());
+      onAdd(newText);
     }
-    onChange(newText);
-    // A refused paste stays in the field, where editing it adds nothing yet.
-    const isPaste = LINE_BREAK.test(newText) && !LINE_BREAK.test(text);
-    if (isPaste) onAdd(newText);
   }
 
   return (
@@ -28,7 +35,7 @@ export default function AddField({ text, error, autoFocus, onChange, onAdd }) {
       multiline
       submitBehavior="submit"
       onChangeText={handleChange}
-      onSubmitEditing={(event) => onAdd(event.nativeEvent.text)}
+      onSubmitEditing={pressReturn}
     >
       <Button
         kind="primary"

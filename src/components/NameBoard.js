@@ -40,12 +40,12 @@ function FewNames({ lines, box, color, min, max, onContentSizeChange }) {
   );
 }
 
-function ManyNames({ lines, box, color, min, onContentSizeChange }) {
-  const columns = fitColumns(lines, { width: box.width, fontSize: min });
+function ManyNames({ lines, box, color, min, max, onContentSizeChange }) {
+  const { columns, fontSize } = fitColumns(lines, { ...box, min, max });
   const style = [
     styles.listedName,
     columns === 1 && styles.centred,
-    lettering(color, min),
+    lettering(color, fontSize),
     { width: `${100 / columns}%` },
   ];
   return (

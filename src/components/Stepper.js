@@ -7,9 +7,22 @@ import Button from "./Button";
 import CountDialog from "./CountDialog";
 
 /** A number of `unit`s from 1 to `max`. A tap on the number lets it be typed. */
-export default function Stepper({ label, unit, value, max, onChange, onAll }) {
+export default function Stepper({
+  label,
+  unit,
+  value,
+  max,
+  onChange,
+  onAll,
+  onTypingChange,
+}) {
   const [isTyping, setIsTyping] = useState(false);
   const isAtMax = value >= max;
+
+  function showTyping(isShown) {
+    setIsTyping(isShown);
+    onTypingChange?.(isShown);
+  }
 
   return (
     <View>
@@ -26,7 +39,7 @@ export default function Stepper({ label, unit, value, max, onChange, onAll }) {
           aria-label={`${label}: ${value}`}
           accessibilityHint="Lets you type a number"
           disabled={max < 1}
-          onPress={() => setIsTyping(true)}
+          onPress={() => showTyping(true)}
           style={({ pressed }) => [
             styles.value,
             pressed && styles.pressed,
@@ -61,7 +74,7 @@ export default function Stepper({ label, unit, value, max, onChange, onAll }) {
           max={max}
           submitLabel="Set"
           onSubmit={onChange}
-          onClose={() => setIsTyping(false)}
+          onClose={() => showTyping(false)}
         />
       )}
     </View>

@@ -19,7 +19,6 @@ export const COLOR = {
 
   white: "#FFFFFF",
   black: "#000000",
-  none: "transparent",
 };
 
 /** The backgrounds offered for Presentation, by the name that users see. */
@@ -38,7 +37,6 @@ export const SPACE = {
   snug: 12,
   medium: 16,
   large: 24,
-  huge: 32,
 };
 
 export const RADIUS = {

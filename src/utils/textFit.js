@@ -6,6 +6,9 @@ const BROAD = /[A-Zmw\u0400-\u04ff]/;
 // A line can break after a space or a hyphen.
 const WORD = /[^ -]+[ -]*|[ -]+/g;
 const SIZE_STEP = 2;
+const MAX_COLUMNS = 4;
+const COLUMN_GAP = 0.25;
+const ROW_PADDING = 8;
 
 // A generous guess, in ems of a heavy system font. Text that still overflows
 // scrolls, so a wrong guess hides nothing.
@@ -48,9 +51,22 @@ export function fitFontSize(lines, { width, height, min, max }) {
   return min;
 }
 
-/** How many columns of these lines fit side by side. */
-export function fitColumns(lines, { width, fontSize }) {
+/** The largest size at which the lines all fit in columns, or else `min`. */
+export function fitColumns(lines, { width, height, min, max }) {
   const longest = lines.reduce((a, b) => (b.length > a.length ? b : a));
-  const columnWidth = (widthOf(longest) + 0.25) * fontSize;
-  return Math.max(1, Math.min(4, Math.floor(width / columnWidth)));
+  const columnWidth = widthOf(longest) + COLUMN_GAP;
+  const columnsAt = (size) =>
+    Math.max(
+      1,
+      Math.min(MAX_COLUMNS, Math.floor(width / (columnWidth * size))),
+    );
+  const heightAt = (size) =>
+    Math.ceil(lines.length / columnsAt(size)) *
+    (size * LINE_HEIGHT + ROW_PADDING);
+
+  let fontSize = Math.max(min, Math.min(max, Math.floor(width / columnWidth)));
+  while (fontSize > min && heightAt(fontSize) > height) {
+    fontSize = Math.max(min, fontSize - SIZE_STEP);
+  }
+  return { columns: columnsAt(fontSize), fontSize };
 }

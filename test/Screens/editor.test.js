@@ -4,10 +4,12 @@ import * as NameRowModule from "../../src/components/NameRow";
 import {
   addName,
   control,
+  expectNoText,
   expectText,
   field,
   nameRows,
   openPicker,
+  pressReturn,
   tap,
   type,
   wait,
@@ -73,6 +75,20 @@ describe("adding", () => {
     await type("Add a name", "Dee\nEli");
     await tap("Undo");
     expect(nameRows()).toEqual(TRIO);
+  });
+
+  test("a paste can't be undone once the list has changed again", async () => {
+    await openEditor([]);
+    await type("Add a name", "Dee\nEli");
+    await editName("Dee", "Di");
+    expectNoText("Undo");
+  });
+
+  test("a second return on the emptied field is no mistake", async () => {
+    await openEditor([]);
+    await addName("Dee");
+    await pressReturn("Add a name");
+    expectNoText("Name can't be empty");
   });
 
   test("a refused paste stays in the field", async () => {

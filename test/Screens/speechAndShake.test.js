@@ -101,6 +101,13 @@ describe("a shake", () => {
     expectText("1 / 3 left");
   });
 
+  test("draws nothing while the count is being typed", async () => {
+    const { shake } = await openPicker(TRIO, { shakeOn: true });
+    await tap("Names to pick: 1");
+    await act(() => shake.emit(3));
+    expectText("3 / 3 left");
+  });
+
   test("draws nothing from an empty pool", async () => {
     const { shake } = await openPicker(["Ana"], { shakeOn: true });
     await tap("Pick");

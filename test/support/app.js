@@ -76,10 +76,7 @@ export async function type(label, text) {
 }
 
 export async function pressReturn(label) {
-  const input = field(label);
-  fireEvent(input, "submitEditing", {
-    nativeEvent: { text: input.props.value },
-  });
+  fireEvent(field(label), "submitEditing");
   await wait(A_MOMENT_MS);
 }
 

@@ -21,7 +21,12 @@ test("text never goes below the smallest size", () => {
 });
 
 test("the longest name decides the number of columns", () => {
-  const room = { width: 330, fontSize: 18 };
-  expect(fitColumns(["Ana", "Ben"], room)).toBe(4);
-  expect(fitColumns(["Ana", "x".repeat(100)], room)).toBe(1);
+  const low = { ...BOX, height: 10 };
+  expect(fitColumns(["Ana", "Ben"], low).columns).toBe(4);
+  expect(fitColumns(["Ana", "x".repeat(100)], low).columns).toBe(1);
+});
+
+test("names in columns grow to the largest size where there is room", () => {
+  const tablet = { width: 800, height: 1000, min: 24, max: 64 };
+  expect(fitColumns(Array(20).fill("Ana"), tablet).fontSize).toBe(64);
 });

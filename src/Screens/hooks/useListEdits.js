@@ -12,10 +12,12 @@ import { toastShown } from "../../store/transientSlice";
 import { cutNotice } from "../../utils/names";
 import { countOf } from "../../utils/wording";
 
+const deletesIn = (changes) => changes.filter((change) => change.isDelete);
+
 /**
- * The editor's changes to a list, each of which throws its refusal. Deletes,
- * pastes and copies stack up as `{ text, undoAction }` while the editor is
- * open. They are undone newest first, so each finds the list as it left it.
+ * The editor's changes to a list, each of which throws its refusal. Deletes
+ * stack up while the editor is open, and are undone newest first. Undoing a
+ * paste or copies removes names, so that is offered only until the next change.
  */
 export function useListEdits(listId) {
   const dispatch = useDispatch();
@@ -23,18 +25,19 @@ export function useListEdits(listId) {
   const [newestId, setNewestId] = useState(null);
 
   const remember = useCallback(
-    (change) => setChanges((earlier) => [...earlier, change]),
+    (change) => setChanges((earlier) => [...deletesIn(earlier), change]),
     [],
   );
 
-  function tellOfCuts(cutCount) {
+  function afterTyping(cutCount) {
+    setChanges(deletesIn);
     if (cutCount > 0) dispatch(toastShown(cutNotice(cutCount)));
   }
 
   function add(typed) {
     const { added, cutCount } = dispatch(addTypedNames(listId, typed));
     setNewestId(added.at(-1).id);
-    tellOfCuts(cutCount);
+    afterTyping(cutCount);
     if (added.length > 1) {
       remember({
         text: `Added ${countOf(added.length, "name")}`,
@@ -44,7 +47,7 @@ export function useListEdits(listId) {
   }
 
   function edit(entry, typed) {
-    tellOfCuts(dispatch(editEntry(listId, entry.id, typed)).cutCount);
+    afterTyping(dispatch(editEntry(listId, entry.id, typed)).cutCount);
   }
 
   // These two reach every row, so they keep their identity between renders.
@@ -66,6 +69,7 @@ export function useListEdits(listId) {
       remember({
         text: `Deleted ${entry.text}`,
         undoAction: placeEntries(listId, afterId, [entry]),
+        isDelete: true,
       });
     },
     [dispatch, listId, remember],

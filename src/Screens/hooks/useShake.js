@@ -11,7 +11,7 @@ import { createShakeDetector } from "../../utils/shake";
 import { useServices } from "./useServices";
 
 /** Runs the sensor only while shake is on, the screen has focus and the app is in front. */
-export function useShake(onShake) {
+export function useShake(onShake, { isPaused }) {
   const { shake, lifecycle } = useServices();
   const { shakeOn, shakeSensitivity } = useSelector(selectSettings);
   const isFocused = useIsFocused();
@@ -25,7 +25,7 @@ export function useShake(onShake) {
     if (isShake(magnitude, shakeSensitivity, performance.now())) onShake();
   });
 
-  const isListening = shakeOn && isFocused && isInFront;
+  const isListening = shakeOn && isFocused && isInFront && !isPaused;
   useEffect(() => {
     if (isListening)
       return shake.subscribe((magnitude) => handleReading(magnitude));

@@ -10,13 +10,21 @@ import { selectPickCount, selectWithReplacement } from "../../store/selectors";
 import { MAX_NAMES_PER_LIST } from "../../utils/limits";
 import AwayBanner from "./AwayBanner";
 
+// No pool is larger, so this count stays "all" when the pool grows again.
+const WHOLE_POOL = MAX_NAMES_PER_LIST;
+
 function whyPoolIsEmpty({ total, left, away }) {
   if (away === total) return "Everyone is away";
   if (left > 0) return "Only people who are away are left";
   return "Everyone has been picked — reset?";
 }
 
-export default function PickControls({ listId, turns, poolSize }) {
+export default function PickControls({
+  listId,
+  turns,
+  poolSize,
+  onTypingChange,
+}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const count = useSelector((state) => selectPickCount(state, listId));
@@ -56,8 +64,8 @@ export default function PickControls({ listId, turns, poolSize }) {
           value={count}
           max={poolSize}
           onChange={chooseCount}
-          // Stays "all" when the pool grows again.
-          onAll={() => chooseCount(MAX_NAMES_PER_LIST)}
+          onAll={() => chooseCount(WHOLE_POOL)}
+          onTypingChange={onTypingChange}
         />
       )}
       <SwitchRow
