@@ -7,14 +7,23 @@ const VERSION = 1;
 // A list or draw that hasn't changed is the same object, so each is turned
 // into JSON once. That keeps the save after a pick from holding up the next.
 const jsonOf = weakMapMemoize((record) => JSON.stringify(record));
-const jsonOfEach = (records) =>
-  records.map((record) => jsonOf(record)).join(",");
+
+function arrayPieces(records) {
+  const items = records.flatMap((record) => [",", jsonOf(record)]).slice(1);
+  return ["[", ...items, "]"];
+}
 
 /** The JSON text of the saved document, or of a zip's app-data.json. */
 export function stringifyDocument({ lists, draws, ...rest }) {
   const head = JSON.stringify({ app: APP, version: VERSION, ...rest });
-  const fields = head.slice(1, -1);
-  return `{${fields},"lists":[${jsonOfEach(lists)}],"draws":[${jsonOfEach(draws)}]}`;
+  return [
+    head.slice(0, -1),
+    ',"lists":',
+    ...arrayPieces(lists),
+    ',"draws":',
+    ...arrayPieces(draws),
+    "}",
+  ].join("");
 }
 
 function parseJson(text) {

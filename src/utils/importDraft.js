@@ -27,7 +27,9 @@ export async function readBothWays(file) {
   try {
     const bytes = await readFile(file, MAX_TEXT_FILE_MB);
     const tidied = readingOf(bytes, true);
-    const asWritten = readingOf(bytes, false);
+    // Tidying tells of all that it does, so no notice means no difference.
+    const isClean = !tidied.problem && tidied.notices.length === 0;
+    const asWritten = isClean ? tidied : readingOf(bytes, false);
     return {
       tidied,
       asWritten,

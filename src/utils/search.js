@@ -1,10 +1,11 @@
 import { weakMapMemoize } from "reselect";
+import { textsOf } from "./entries";
 import { cleanText } from "./names";
 
 export const SEARCHABLE_FROM = 10;
 
 const MAX_SUGGESTIONS = 5;
-const NOT_ASCII = /[^ -~]/;
+const NOT_ASCII = /[^\n -~]/;
 const ACCENTS = /[\u0300-\u036f]/g;
 // Unicode doesn't split these into a plain character and an accent.
 const PLAIN_FORMS = {
@@ -31,14 +32,10 @@ function fold(text) {
     .replace(HAS_PLAIN_FORM, (character) => PLAIN_FORMS[character]);
 }
 
-const foldedByName = new Map();
-
-// A keystroke reuses a list's array; an edit rebuilds it but folds one name.
+// Keystrokes reuse the result until the list changes. The list is folded as one
+// text, since on Android each normalize() is a call into Java.
 const foldedNames = weakMapMemoize((entries) =>
-  entries.map(({ text }) => {
-    if (!foldedByName.has(text)) foldedByName.set(text, fold(text));
-    return foldedByName.get(text);
-  }),
+  fold(textsOf(entries).join("\n")).split("\n"),
 );
 
 /** Distinct names from all lists that start with what was typed. */

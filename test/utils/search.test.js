@@ -51,14 +51,14 @@ test("a further keystroke normalises no stored name", () => {
   expect(countNormalising(() => suggestNames(lists, "xy"))).toBe(0);
 });
 
-test("after an edit only the edited name is normalised", () => {
-  const [list] = listsOf(manyNames(500, "Chloé"));
-  suggestNames([list], "x");
+test("after an edit only that list is normalised again, in one call", () => {
+  const [list, other] = listsOf(manyNames(500, "Chloé"), manyNames(500, "Zoë"));
+  suggestNames([list, other], "x");
   const edited = {
     entries: changeEntries(list.entries, ["7"], { text: "Inès" }),
   };
 
-  expect(countNormalising(() => suggestNames([edited], "x"))).toBe(1);
+  expect(countNormalising(() => suggestNames([edited, other], "x"))).toBe(1);
 });
 
 test("search finds text anywhere in a name", () => {
