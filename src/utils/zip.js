@@ -8,6 +8,7 @@ const TOO_LARGE = `This zip is too large once unpacked. The limit is ${MAX_ZIP_M
 
 const END_RECORD = { signature: 0x06054b50, size: 22, maxComment: 0xffff };
 const FILE_RECORD = { signature: 0x02014b50, size: 46 };
+const SIZE_IS_IN_ZIP64_FIELD = 0xffffffff;
 
 /** Zips `{ name, bytes }` files as they are: deflating is slow on a phone. */
 export function packZip(files, now) {
@@ -41,7 +42,7 @@ function declaredSize(bytes) {
     const unpackedSize = uint32(at + 24);
     const nameExtraAndComment =
       uint16(at + 28) + uint16(at + 30) + uint16(at + 32);
-    total += unpackedSize;
+    if (unpackedSize !== SIZE_IS_IN_ZIP64_FIELD) total += unpackedSize;
     at += FILE_RECORD.size + nameExtraAndComment;
   }
   return total;

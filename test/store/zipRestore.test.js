@@ -87,6 +87,19 @@ test("a backup that was unpacked and zipped again in a folder restores", async (
   expect(target.names(listId)).toEqual(TRIO);
 });
 
+test("a small zip in the Zip64 format isn't taken for a huge one", async () => {
+  // Made with `zip -fz` from an a.txt that holds "Ana".
+  const zip = Buffer.from(
+    "UEsDBC0AAAAAABCqJ16WtZbc//////////8FABQAYS50eHQBABAABAAAAAAAAAAEAAAAAAAAAEFuYQpQSwECHgMtAAAAAAAQqidelrWW3AQAAAD/////BQAMAAAAAAABAAAApIEAAAAAYS50eHQBAAgABAAAAAAAAABQSwYGLAAAAAAAAAAeAy0AAAAAAAAAAAABAAAAAAAAAAEAAAAAAAAAPwAAAAAAAAA7AAAAAAAAAFBLBgcAAAAAegAAAAAAAAABAAAAUEsFBgAAAAABAAEAPwAAAP////8AAA==",
+    "base64",
+  );
+  target.services.fileChooser.nextFile = fakeFile("a.zip", new Uint8Array(zip));
+
+  expect(await target.dispatch(chooseZip())).toMatchObject({
+    textFiles: [{ name: "a.txt" }],
+  });
+});
+
 describe("beside existing data", () => {
   test("an identical list and its draws are skipped", async () => {
     const before = source.userData();
