@@ -104,6 +104,9 @@ export async function editor({ tap, type, shoot, loadSamples, openList }) {
   await tap("Edit");
   await type("Add a name", "ma");
   await shoot("editor");
+  await tap("Back");
+  await shoot("editor-leaving");
+  await tap("Stay");
   await type("Add a name", "");
   await tap("Edit Aiko Abara");
   await shoot("editor-edit");

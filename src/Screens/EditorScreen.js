@@ -15,6 +15,7 @@ import { SEARCHABLE_FROM, searchEntries, suggestNames } from "../utils/search";
 import { countOf } from "../utils/wording";
 import { useListEdits } from "./hooks/useListEdits";
 import Page from "./parts/Page";
+import TypedNameGuard from "./parts/TypedNameGuard";
 
 const NO_NAMES = {
   title: "Fill the hat",
@@ -139,6 +140,7 @@ export default function EditorScreen({ route }) {
         <EmptyState {...(isSearching ? NO_MATCH : NO_NAMES)} />
       )}
 
+      <TypedNameGuard typed={typed} />
       {entryToEdit && (
         <PromptDialog
           title="Edit name"

@@ -6,13 +6,12 @@ import { entriesAdded, entriesRemoved, entryEdited } from "./listsSlice";
 import { selectList, selectLists } from "./selectors";
 
 /** Every way into an existing list ends here, so the limits hold for all. */
-export const placeEntries =
-  (listId, afterId, entries) => (dispatch, getState) => {
-    checkRoomInList(selectList(getState(), listId).entries, entries.length);
-    checkRoomInApp(selectLists(getState()), entries.length);
-    dispatch(entriesAdded({ listId, afterId, entries, at: timestamp() }));
-    return entries;
-  };
+const placeEntries = (listId, afterId, entries) => (dispatch, getState) => {
+  checkRoomInList(selectList(getState(), listId).entries, entries.length);
+  checkRoomInApp(selectLists(getState()), entries.length);
+  dispatch(entriesAdded({ listId, afterId, entries, at: timestamp() }));
+  return entries;
+};
 
 /** Adds clean names at the end of the list, and returns their entries. */
 export const addNames = (listId, names) => (dispatch, getState) => {
@@ -48,10 +47,18 @@ export const editEntry = (listId, entryId, typed) => (dispatch) => {
 export const deleteEntries = (listId, entries) =>
   entriesRemoved({ listId, entryIds: idsOf(entries), at: timestamp() });
 
-/** Returns the `afterId` with which placeEntries puts the entry back. */
+/** Returns the `afterId` with which restoreEntry puts the entry back. */
 export const deleteEntry = (listId, entry) => (dispatch, getState) => {
   const { entries } = selectList(getState(), listId);
   const above = entries[indexOfEntry(entries, entry.id) - 1];
   dispatch(deleteEntries(listId, [entry]));
   return above?.id ?? null;
 };
+
+export const restoreEntry =
+  (listId, afterId, entry) => (dispatch, getState) => {
+    const { entries } = selectList(getState(), listId);
+    // Two taps can arrive before the screen redraws, and ids must stay unique.
+    if (indexOfEntry(entries, entry.id) === -1)
+      dispatch(placeEntries(listId, afterId, [entry]));
+  };

@@ -99,6 +99,16 @@ describe("adding", () => {
     expect(field("Add a name").props.value).toBe("Dee\nEli");
   });
 
+  test("leaving with a name typed but not added asks first", async () => {
+    await openEditor();
+    await type("Add a name", "Dee");
+    await tap("Back");
+    expectText("“Dee” isn't in the list yet.");
+
+    await tap("Leave");
+    expectText("3 / 3 left");
+  });
+
   test("a blank name is refused", async () => {
     await openEditor();
     await addName("  ");

@@ -2,7 +2,7 @@ import {
   addTypedNames,
   deleteEntry,
   duplicateEntry,
-  placeEntries,
+  restoreEntry,
 } from "../../src/store/entryThunks";
 import { importNames } from "../../src/store/importThunks";
 import { copyListInto } from "../../src/store/listThunks";
@@ -72,5 +72,5 @@ test("undoing a delete can't take a list past 5,000", () => {
   const afterId = store.dispatch(deleteEntry(listId, entry));
   store.dispatch(addTypedNames(listId, "Kim"));
 
-  expectRefusal(placeEntries(listId, afterId, [entry]), "no room for more");
+  expectRefusal(restoreEntry(listId, afterId, entry), "no room for more");
 });

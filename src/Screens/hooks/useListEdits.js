@@ -6,7 +6,7 @@ import {
   deleteEntry,
   duplicateEntry,
   editEntry,
-  placeEntries,
+  restoreEntry,
 } from "../../store/entryThunks";
 import { toastShown } from "../../store/transientSlice";
 import { cutNotice } from "../../utils/names";
@@ -68,7 +68,7 @@ export function useListEdits(listId) {
       const afterId = dispatch(deleteEntry(listId, entry));
       remember({
         text: `Deleted ${entry.text}`,
-        undoAction: placeEntries(listId, afterId, [entry]),
+        undoAction: restoreEntry(listId, afterId, entry),
         isDelete: true,
       });
     },
