@@ -37,6 +37,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       "no-empty": "error",
       "no-nested-ternary": "error",

@@ -27,8 +27,9 @@ export default function PickerScreen({ navigation, route }) {
 
   function pick() {
     const draw = dispatch(pickNames(listId));
-    if (draw && presentationOn)
+    if (draw && presentationOn) {
       navigation.navigate("Presentation", { drawId: draw.id });
+    }
   }
   useShake(pick, { isPaused: isTypingCount });
 

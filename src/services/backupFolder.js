@@ -77,8 +77,9 @@ export const backupFolder = {
     const isIntact =
       written.length === bytes.length &&
       written.every((byte, at) => byte === bytes[at]);
-    if (!isIntact)
+    if (!isIntact) {
       throw new Error("A file didn't read back as it was written.");
+    }
   },
 
   removeFile: async (fileUri) => new File(fileUri).delete(),

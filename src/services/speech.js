@@ -20,9 +20,9 @@ function joinInPieces(names) {
   const pieces = [names[0]];
   for (const name of names.slice(1)) {
     const longer = pieces.at(-1) + SEPARATOR + name;
-    if (longer.length < Speech.maxSpeechInputLength)
+    if (longer.length < Speech.maxSpeechInputLength) {
       pieces[pieces.length - 1] = longer;
-    else pieces.push(name);
+    } else pieces.push(name);
   }
   return pieces;
 }

@@ -59,6 +59,7 @@ export const restoreEntry =
   (listId, afterId, entry) => (dispatch, getState) => {
     const { entries } = selectList(getState(), listId);
     // Two taps can arrive before the screen redraws, and ids must stay unique.
-    if (indexOfEntry(entries, entry.id) === -1)
+    if (indexOfEntry(entries, entry.id) === -1) {
       dispatch(placeEntries(listId, afterId, [entry]));
+    }
   };

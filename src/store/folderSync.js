@@ -63,8 +63,9 @@ export const syncFolder =
   async (dispatch, getState, { backupFolder }) => {
     const errors = [];
     async function tryEach(files, job) {
-      for (const file of files)
+      for (const file of files) {
         await job(file).catch((error) => errors.push(error));
+      }
     }
 
     const unplaced = [];

@@ -33,8 +33,9 @@ export async function openSavedDocument(storage) {
   // Saves that queue up behind a slow write become one write of the newest.
   async function writeNewest() {
     const document = newest;
-    if (SAVED_SLICES.every((slice) => document[slice] === stored?.[slice]))
+    if (SAVED_SLICES.every((slice) => document[slice] === stored?.[slice])) {
       return;
+    }
     // After a failed write, either document may be the one in storage.
     stored = undefined;
     await storage.setItem(key, stringifyDocument(document));

@@ -48,8 +48,9 @@ export function parseDocument(text, schema) {
       "The data comes from a newer version of Hatful. Update the app to open it.",
     );
   }
-  if (document.version !== VERSION)
+  if (document.version !== VERSION) {
     throw new Error("The data is damaged at version.");
+  }
 
   const [error, data] = validate(document, schema, {
     coerce: true,

@@ -1,6 +1,5 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { HISTORY_HEADING } from "./backupText";
-import { MAX_TITLE_LINES } from "./header";
 import { checkFileSize, MAX_NAMES_PER_LIST, MAX_TEXT_FILE_MB } from "./limits";
 import {
   cleanNames,
@@ -8,9 +7,11 @@ import {
   dropInvisible,
   isBlank,
   LINE_BREAK,
+  LINE_BREAKS,
   UNDECODED,
 } from "./names";
-import { tidyLines } from "./tidy";
+import { MAX_TITLE_LINES } from "./tidy/header";
+import { tidyLines } from "./tidy/tidyLines";
 import { countOf, firstFew, formatNumber } from "./wording";
 
 const HOW_TO_SAVE =
@@ -22,6 +23,11 @@ const NO_NAMES = "This file has no names in it. Put one name on each line.";
 const TOO_MANY = `This file has more than ${formatNumber(MAX_NAMES_PER_LIST)} names, which is the most that a list holds.`;
 
 const FORMATTED_DOCUMENT = /^\s*(\{\\rtf|%PDF-|<\?xml|<!doctype|<html)/i;
+// Matched one by one, so that a huge file is refused without splitting it all.
+const LINE_AND_ITS_BREAKS = new RegExp(
+  `([^${LINE_BREAKS}]+)([${LINE_BREAKS}]*)`,
+  "g",
+);
 const MAX_FILLED_LINES = MAX_TITLE_LINES + 1 + MAX_NAMES_PER_LIST;
 
 function checkIsNameText(text) {
@@ -37,9 +43,9 @@ function linesOf(text) {
   const lines = [];
   let filledLines = 0;
   let afterBlank = false;
-  for (const rawLine of text.split(LINE_BREAK)) {
-    const line = rawLine && dropInvisible(rawLine);
-    if (line === "" || isBlank(line)) {
+  for (const [, rawLine, breaks] of text.matchAll(LINE_AND_ITS_BREAKS)) {
+    const line = dropInvisible(rawLine);
+    if (isBlank(line)) {
       afterBlank = filledLines > 0;
       continue;
     }
@@ -47,7 +53,7 @@ function linesOf(text) {
     if (filledLines > MAX_FILLED_LINES) throw new Error(TOO_MANY);
     if (afterBlank) lines.push("");
     lines.push(line);
-    afterBlank = false;
+    afterBlank = breaks.replace(LINE_BREAK, "") !== "";
   }
   return lines;
 }

@@ -2,7 +2,8 @@ import { MAX_NAME_LENGTH, MAX_NAMES_PER_LIST } from "./limits";
 import { countOf } from "./wording";
 
 export const EMPTY_NAME = "Name can't be empty";
-export const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
+export const LINE_BREAKS = "\n\v\f\r\u0085\u2028\u2029";
+export const LINE_BREAK = new RegExp(`\r\n|[${LINE_BREAKS}]`);
 /** What a decoder puts in place of bytes that it can't read. */
 export const UNDECODED = "\ufffd";
 

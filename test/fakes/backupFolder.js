@@ -63,8 +63,9 @@ export function createFakeBackupFolder() {
     },
     async createFile(folderUri, wantedName) {
       checkWritable();
-      if (/[/\\]/.test(wantedName))
+      if (/[/\\]/.test(wantedName)) {
         throw new Error("child name must be a single path segment");
+      }
       const name = isTaken(wantedName)
         ? wantedName.replace(/\.txt$/, " (1).txt")
         : wantedName;
@@ -79,8 +80,9 @@ export function createFakeBackupFolder() {
     },
     async removeFile(uri) {
       checkAccess();
-      if (!files.delete(nameOf(uri)))
+      if (!files.delete(nameOf(uri))) {
         throw new Error(`uri '${uri}' does not exist`);
+      }
     },
   };
   return fake;

@@ -5,8 +5,9 @@ export function createFakeSharing() {
     /** The temporary zip as `{ name, bytes }`, or null. */
     zip: null,
     async shareZip(name, bytes) {
-      if (!fake.isAvailable)
+      if (!fake.isAvailable) {
         throw new Error("Sharing isn't available on this device.");
+      }
       fake.zip = { name, bytes };
     },
     async removeTemporaryFiles() {

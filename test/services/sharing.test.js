@@ -25,8 +25,9 @@ test("the share sheet gets a file that holds the zip", async () => {
 });
 
 test("only the latest zip is kept", async () => {
-  for (const name of ["a.zip", "b.zip", "b.zip"])
+  for (const name of ["a.zip", "b.zip", "b.zip"]) {
     await sharing.shareZip(name, ZIP);
+  }
   expect([...disk.keys()]).toEqual(["file:///cache/exports/b.zip"]);
 });
 

@@ -34,8 +34,9 @@ function expectRefusal(action, message) {
 
 /** Returns a small list in an app that has room for one more name. */
 function fillApp() {
-  for (const name of manyNames(9, "List"))
+  for (const name of manyNames(9, "List")) {
     store.createList(name, manyNames(5000));
+  }
   store.createList("Nearly full", manyNames(4996));
   return store.createList("Small", ["Ana"]);
 }

@@ -24,10 +24,11 @@ export async function openApp(services) {
   await wait(A_MOMENT_MS);
   await wait(A_MOMENT_MS);
   const menus = screen.UNSAFE_queryByType(MenuProvider);
-  if (menus)
+  if (menus) {
     fireEvent(menus.findByType(View), "layout", {
       nativeEvent: { layout: WINDOW },
     });
+  }
   return services;
 }
 
@@ -38,8 +39,9 @@ export async function launch({
   services = createFakeServices(),
 } = {}) {
   const store = await openTestStore(services);
-  for (const [name, names] of Object.entries(lists))
+  for (const [name, names] of Object.entries(lists)) {
     store.createList(name, names);
+  }
   store.dispatch(settingsChanged(settings));
   await store.quit();
   return openApp(services);
@@ -105,6 +107,12 @@ export const openList = (name) => tap(new RegExp(`^${name} [\\d,]+ /`));
 export async function openPicker(names, settings) {
   const services = await launch({ lists: { Class: names }, settings });
   await openList("Class");
+  return services;
+}
+
+export async function openBackup(lists = {}) {
+  const services = await launch({ lists });
+  await openScreen("Backup");
   return services;
 }
 

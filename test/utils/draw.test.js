@@ -7,8 +7,9 @@ const scripted = (values) => () => values.shift();
 
 function tally(outcomes) {
   const counts = new Map();
-  for (const outcome of outcomes)
+  for (const outcome of outcomes) {
     counts.set(outcome, (counts.get(outcome) ?? 0) + 1);
+  }
   return [...counts.values()];
 }
 

@@ -15,6 +15,7 @@ test.each([
     "a header that names the people",
     "Quiz night\n\nParticipants\nKim\nLou\nMax",
   ],
+  ["a title that reads like a header", "Student names\n\nName\nKim\nLou\nMax"],
   ["a header repeated on each page", "Name\nKim\nLou\nName\nMax"],
   ["other columns", "No.\tName\tEmail\n1\tKim\tk@a.test\n\tLou\t\n3\tMax"],
   [

@@ -24,8 +24,9 @@ export function useImportQueue() {
   const file = files[outcomes.length];
 
   useEffect(() => {
-    if (file)
+    if (file) {
       readBothWays(file).then((readings) => setLastRead({ file, readings }));
+    }
   }, [file]);
 
   // The next file's buttons take the same place, so a second tap would hit them.

@@ -27,8 +27,9 @@ export function useShake(onShake, { isPaused }) {
 
   const isListening = shakeOn && isFocused && isInFront && !isPaused;
   useEffect(() => {
-    if (isListening)
+    if (isListening) {
       return shake.subscribe((magnitude) => handleReading(magnitude));
+    }
   }, [isListening, shake]);
 }
 

@@ -1,6 +1,6 @@
 import { separatorOf, splitCells, unquoteCells } from "./cells";
-import { MAX_NAME_LENGTH } from "./limits";
-import { cleanText } from "./names";
+import { MAX_NAME_LENGTH } from "../limits";
+import { cleanText } from "../names";
 
 export const MAX_TITLE_LINES = 5;
 
@@ -60,7 +60,11 @@ export function findHeader(lines) {
   for (let index = 0; index < lines.length - 1; index++) {
     if (lines[index] === "") continue;
     const header = headerAt(lines, index);
-    if (header) return header;
+    if (header) {
+      // A title such as "Student names" can stand right above the header.
+      const below = lines[index + 1] === "" ? index + 2 : index + 1;
+      return (below < lines.length - 1 && headerAt(lines, below)) || header;
+    }
     titleLines++;
     if (titleLines > MAX_TITLE_LINES) break;
   }
