@@ -41,7 +41,7 @@ export default function ResultCard({
           numbered={numbered}
           color={COLOR.ink}
           minSize={18}
-          maxSize={88}
+          maxSize={128}
         />
       ) : (
         <ScrollView contentContainerStyle={styles.words}>

@@ -2,11 +2,8 @@ import { StyleSheet } from "react-native";
 import { SPACE } from "../tokens";
 
 export default StyleSheet.create({
-  panels: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "flex-start",
-    gap: SPACE.snug,
-    paddingVertical: SPACE.snug,
-  },
+  panels: { gap: SPACE.snug, paddingVertical: SPACE.snug },
+  beside: { flexDirection: "row" },
+  column: { gap: SPACE.snug },
+  half: { flex: 1 },
 });

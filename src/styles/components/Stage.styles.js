@@ -3,7 +3,11 @@ import { SPACE } from "../tokens";
 
 export default StyleSheet.create({
   stage: { flex: 1, gap: SPACE.snug, paddingVertical: SPACE.snug },
-  beside: { flexDirection: "row", gap: SPACE.medium },
+  beside: {
+    flexDirection: "row",
+    gap: SPACE.medium,
+    paddingVertical: SPACE.small,
+  },
   result: { flex: 1 },
   desk: { gap: SPACE.small },
   deskBelow: { maxHeight: "62%" },
