@@ -6,7 +6,7 @@ import * as listTours from "./listTours.mjs";
 import { buildPreview, PREVIEW_URL, servePreview } from "./serve.mjs";
 import { createUser } from "./user.mjs";
 
-const DEVICES = {
+const SIZES = {
   small: { width: 360, height: 640, insets: { top: 24, bottom: 24 } },
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   landscape: {
@@ -15,12 +15,11 @@ const DEVICES = {
     insets: { left: 47, right: 47, bottom: 21 },
   },
   tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
-  "large-text": {
-    width: 390,
-    height: 844,
-    insets: { top: 47, bottom: 34 },
-    fontScale: 2,
-  },
+};
+const DEVICES = {
+  ...SIZES,
+  "large-text": { ...SIZES.phone, fontScale: 2 },
+  "large-text-landscape": { ...SIZES.landscape, fontScale: 2 },
 };
 const TOURS = { ...listTours, ...dataTours };
 

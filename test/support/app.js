@@ -18,7 +18,7 @@ const A_MOMENT_MS = 20;
 
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-export async function openApp(services) {
+async function openApp(services) {
   render(<App services={services} />);
   // The font loads, and then the data.
   await wait(A_MOMENT_MS);
