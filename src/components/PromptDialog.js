@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { SCALE_CAP } from "../styles/tokens";
 import { useLayout } from "../styles/useLayout";
 import Button from "./Button";
@@ -18,6 +18,8 @@ export default function PromptDialog({
   const { isLandscape } = useLayout();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState(null);
+  // A second tap can arrive before the dialog has gone.
+  const isDone = useRef(false);
 
   function change(newText) {
     setText(newText);
@@ -25,8 +27,10 @@ export default function PromptDialog({
   }
 
   function submit() {
+    if (isDone.current) return;
     try {
       onSubmit(text);
+      isDone.current = true;
       onClose();
     } catch (refusal) {
       setError(refusal.message);

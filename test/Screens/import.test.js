@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import {
   chooseFile,
   chooseFromMenu,
   control,
+  doubleTap,
   expectNoText,
   expectText,
   field,
@@ -10,7 +11,6 @@ import {
   tap,
   tapAndFinish,
   type,
-  wait,
 } from "../support/app";
 import { fakeFile } from "../fakes/fileChooser";
 import { manyNames, TRIO } from "../support/data";
@@ -139,15 +139,6 @@ test("cancelling the chooser changes nothing", async () => {
   await tapAndFinish("Import from file");
   expectText("No lists yet");
 });
-
-async function doubleTap(name) {
-  const button = control(name);
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await wait(100);
-}
 
 test("a double tap opens one chooser", async () => {
   const { fileChooser } = await launch();

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import {
   chooseFromMenu,
   control,
+  doubleTap,
   expectNoText,
   expectText,
   field,
@@ -134,4 +135,12 @@ test("Import into… says when the names don't fit", async () => {
   await tap("Raffle, 5,000 names");
 
   expectText("A list holds up to 5,000 names. There is room for 4,997 more.");
+});
+
+test("Import into… adds once on a double tap", async () => {
+  await launch({ lists });
+  await chooseFromMenu("Options for Class A", "Import into…");
+  await doubleTap("Class B, 1 name");
+
+  expect(control("Class A 4 / 4 left")).toBeOnTheScreen();
 });

@@ -60,6 +60,15 @@ export async function tap(name, role) {
   await wait(A_MOMENT_MS);
 }
 
+export async function doubleTap(name) {
+  const button = control(name);
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await wait(100);
+}
+
 /** Taps a button that works with files, and waits until it is no longer busy. */
 export async function tapAndFinish(name) {
   await tap(name);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import ConfirmDialog from "../../components/ConfirmDialog";
 import ListChooserDialog from "../../components/ListChooserDialog";
@@ -62,13 +62,16 @@ function DeleteDialog({ list, onClose }) {
 function ImportIntoDialog({ list, onClose }) {
   const dispatch = useDispatch();
   const [error, setError] = useState(null);
+  const isDone = useRef(false);
   const sources = useSelector(selectLists).filter(
     (other) => other.id !== list.id && other.entries.length > 0,
   );
 
   function copyFrom(source) {
+    if (isDone.current) return;
     try {
       const added = dispatch(copyListInto(list.id, source.id));
+      isDone.current = true;
       dispatch(
         toastShown(`Added ${countOf(added.length, "name")} to “${list.name}”`),
       );
