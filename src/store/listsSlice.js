@@ -85,10 +85,7 @@ const listsSlice = createSlice({
     builder.addCase(
       namesPicked,
       onList((list, { draw, entryIds }) => ({
-        entries:
-          entryIds.length > 0
-            ? changeEntries(list.entries, entryIds, { picked: true })
-            : list.entries,
+        entries: changeEntries(list.entries, entryIds, { picked: true }),
         picksMade: list.picksMade + 1,
         lastStep: { kind: "pick", drawId: draw.id, entryIds },
       })),

@@ -21,6 +21,7 @@ export function insertEntries(entries, afterId, added) {
 
 /** The other entries keep their identity, so their rows don't render again. */
 export function changeEntries(entries, entryIds, change) {
+  if (entryIds.length === 0) return entries;
   const ids = new Set(entryIds);
   return entries.map((entry) =>
     ids.has(entry.id) ? { ...entry, ...change } : entry,
