@@ -12,6 +12,7 @@ import { selectBackup, selectLists } from "../store/selectors";
 import { useLayout } from "../styles/useLayout";
 import { sortByName } from "../utils/listNames";
 import { useStartImport } from "./hooks/useImport";
+import { useNeedsReconnecting } from "./hooks/useNeedsReconnecting";
 import { useServices } from "./hooks/useServices";
 import { useTask } from "./hooks/useTask";
 import ListDialog from "./parts/ListDialog";
@@ -20,12 +21,13 @@ import Page from "./parts/Page";
 const MENU_SCREENS = ["History", "Backup", "Settings"];
 
 export default function ListsScreen({ navigation }) {
-  const { fileChooser, backupFolder } = useServices();
+  const { fileChooser } = useServices();
   const { cardColumns } = useLayout();
   const startImport = useStartImport();
   const task = useTask();
   const [dialog, setDialog] = useState(null);
-  const { autoBackup, lastError, accessLost } = useSelector(selectBackup);
+  const { autoBackup, lastError } = useSelector(selectBackup);
+  const needsReconnecting = useNeedsReconnecting();
 
   // While another screen covers this one, a pick or an edit doesn't redraw it.
   const isFocused = useIsFocused();
@@ -73,7 +75,6 @@ export default function ListsScreen({ navigation }) {
       );
     }
     if (!autoBackup || !lastError) return null;
-    const needsReconnecting = accessLost && !backupFolder.keepsAccess;
     return (
       <Banner
         isError={!needsReconnecting}

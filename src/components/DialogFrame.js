@@ -3,6 +3,7 @@ import Dialog from "react-native-dialog";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styles from "../styles/components/DialogFrame.styles";
 import { SCALE_CAP, SPACE } from "../styles/tokens";
+import { useLayout } from "../styles/useLayout";
 
 const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
 const KEYBOARD_SHARE = { portrait: 0.4, landscape: 0.52 };
@@ -15,7 +16,7 @@ export default function DialogFrame({
 }) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isLandscape = width > height;
+  const { isLandscape } = useLayout();
 
   // The library avoids the keyboard only on iOS. Android's edge-to-edge dialog
   // window doesn't shrink for it, so there the dialog leaves it room.

@@ -1,10 +1,11 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { SCALE_CAP } from "../styles/tokens";
 import { useLayout } from "../styles/useLayout";
 import Button from "./Button";
 import ButtonRow from "./ButtonRow";
 import DialogFrame from "./DialogFrame";
 import Field from "./Field";
+import { useDialogSubmit } from "./useDialogSubmit";
 
 /** Asks for one line. What `onSubmit` throws shows beside the field, which stays. */
 export default function PromptDialog({
@@ -17,31 +18,23 @@ export default function PromptDialog({
 }) {
   const { isLandscape } = useLayout();
   const [text, setText] = useState(initialText);
-  const [error, setError] = useState(null);
-  // A second tap can arrive before the dialog has gone.
-  const isDone = useRef(false);
+  const { submit, error, clearError } = useDialogSubmit(onSubmit, onClose);
 
   function change(newText) {
     setText(newText);
-    setError(null);
-  }
-
-  function submit() {
-    if (isDone.current) return;
-    try {
-      onSubmit(text);
-      isDone.current = true;
-      onClose();
-    } catch (refusal) {
-      setError(refusal.message);
-    }
+    clearError();
   }
 
   const sizing = { grow: !isLandscape, maxScale: SCALE_CAP };
   const buttons = (
     <ButtonRow>
       <Button label="Cancel" onPress={onClose} {...sizing} />
-      <Button kind="primary" label={submitLabel} onPress={submit} {...sizing} />
+      <Button
+        kind="primary"
+        label={submitLabel}
+        onPress={() => submit(text)}
+        {...sizing}
+      />
     </ButtonRow>
   );
 
@@ -53,7 +46,7 @@ export default function PromptDialog({
         autoFocus
         submitBehavior="submit"
         onChangeText={change}
-        onSubmitEditing={submit}
+        onSubmitEditing={() => submit(text)}
         {...fieldProps}
       >
         {isLandscape && buttons}

@@ -16,7 +16,7 @@ import { toastShown } from "../../store/transientSlice";
 import { formatTime } from "../../utils/drawText";
 import { countOf } from "../../utils/wording";
 import { useStartImport } from "../hooks/useImport";
-import { useServices } from "../hooks/useServices";
+import { useNeedsReconnecting } from "../hooks/useNeedsReconnecting";
 import TaskButton from "./TaskButton";
 
 function statusOf({ folderUri, accessLost }, needsReconnecting) {
@@ -27,12 +27,11 @@ function statusOf({ folderUri, accessLost }, needsReconnecting) {
 
 export default function FolderPanel() {
   const dispatch = useDispatch();
-  const { backupFolder } = useServices();
   const startImport = useStartImport();
   const backup = useSelector(selectBackup);
   const [filesToOffer, setFilesToOffer] = useState([]);
 
-  const needsReconnecting = backup.accessLost && !backupFolder.keepsAccess;
+  const needsReconnecting = useNeedsReconnecting();
   const restore = (files) => startImport({ files, fromFolder: true });
 
   async function choose() {

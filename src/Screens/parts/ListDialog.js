@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import ConfirmDialog from "../../components/ConfirmDialog";
 import ListChooserDialog from "../../components/ListChooserDialog";
 import PromptDialog from "../../components/PromptDialog";
+import { useDialogSubmit } from "../../components/useDialogSubmit";
 import { listDeleted } from "../../store/listsSlice";
 import { copyListInto, createList, renameList } from "../../store/listThunks";
 import { selectLists } from "../../store/selectors";
@@ -61,25 +61,17 @@ function DeleteDialog({ list, onClose }) {
 
 function ImportIntoDialog({ list, onClose }) {
   const dispatch = useDispatch();
-  const [error, setError] = useState(null);
-  const isDone = useRef(false);
   const sources = useSelector(selectLists).filter(
     (other) => other.id !== list.id && other.entries.length > 0,
   );
 
   function copyFrom(source) {
-    if (isDone.current) return;
-    try {
-      const added = dispatch(copyListInto(list.id, source.id));
-      isDone.current = true;
-      dispatch(
-        toastShown(`Added ${countOf(added.length, "name")} to “${list.name}”`),
-      );
-      onClose();
-    } catch (refusal) {
-      setError(refusal.message);
-    }
+    const added = dispatch(copyListInto(list.id, source.id));
+    dispatch(
+      toastShown(`Added ${countOf(added.length, "name")} to “${list.name}”`),
+    );
   }
+  const { submit, error } = useDialogSubmit(copyFrom, onClose);
 
   return (
     <ListChooserDialog
@@ -91,7 +83,7 @@ function ImportIntoDialog({ list, onClose }) {
       }
       lists={sources}
       error={error}
-      onChoose={copyFrom}
+      onChoose={submit}
       onClose={onClose}
     />
   );
